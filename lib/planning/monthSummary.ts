@@ -1,0 +1,88 @@
+import { getBand, getCommittedPercent, type Band } from './band';
+import { getIncomeCents } from './income';
+import { sumAmountCents } from './money';
+import type { Month } from './month';
+import type { Plan } from './plan';
+import {
+  compareByDueDate,
+  isCounted,
+  isPending,
+  listOccurrences,
+  type ProjectedOccurrence,
+} from './projection';
+import { CATEGORIES, type Category, type Profile } from './records';
+
+/** `incomeCents`, `percent` and `band` are all null in a month without income. */
+export interface MonthSummary {
+  month: Month;
+  committedCents: number;
+  incomeCents: number | null;
+  percent: number | null;
+  band: Band | null;
+}
+
+export interface MonthProjection extends MonthSummary {
+  /** In due date order. */
+  occurrences: ProjectedOccurrence[];
+  unpaidCents: number;
+  isFullyPaid: boolean;
+}
+
+export interface CategoryTotal {
+  category: Category;
+  amountCents: number;
+}
+
+const summaryCache = new WeakMap<Plan, Partial<Record<Month, MonthSummary>>>();
+
+export function createMonthSummary(
+  profile: Profile,
+  month: Month,
+  committedCents: number,
+): MonthSummary {
+  const incomeCents = getIncomeCents(profile, month);
+  if (incomeCents === null)
+    return { month, committedCents, incomeCents, percent: null, band: null };
+
+  const percent = getCommittedPercent(committedCents, incomeCents);
+  return { month, committedCents, incomeCents, percent, band: getBand(percent) };
+}
+
+/** Returns the figures of `month` without its rows, cached for as long as `plan` is referenced. */
+export function getMonthSummary(plan: Plan, month: Month): MonthSummary {
+  const summaries = summaryCache.get(plan) ?? {};
+  summaryCache.set(plan, summaries);
+  return (summaries[month] ??= summarizeOccurrences(plan, month, listOccurrences(plan, month)));
+}
+
+export function projectMonth(plan: Plan, month: Month): MonthProjection {
+  const occurrences = listOccurrences(plan, month).sort(compareByDueDate);
+  const pendingOccurrences = occurrences.filter(isPending);
+  return {
+    ...summarizeOccurrences(plan, month, occurrences),
+    occurrences,
+    unpaidCents: sumAmountCents(pendingOccurrences),
+    isFullyPaid: pendingOccurrences.length === 0 && occurrences.some(isCounted),
+  };
+}
+
+/** Returns the categories that have an amount in `month`, largest first. */
+export function getCategoryTotals(plan: Plan, month: Month): CategoryTotal[] {
+  const occurrences = listOccurrences(plan, month).filter(isCounted);
+  return CATEGORIES.map((category) => ({
+    category,
+    amountCents: sumAmountCents(
+      occurrences.filter(({ commitment }) => commitment.category === category),
+    ),
+  }))
+    .filter((total) => total.amountCents > 0)
+    .sort((first, second) => second.amountCents - first.amountCents);
+}
+
+function summarizeOccurrences(
+  plan: Plan,
+  month: Month,
+  occurrences: ProjectedOccurrence[],
+): MonthSummary {
+  return createMonthSummary(plan.profile, month, sumAmountCents(occurrences.filter(isCounted)));
+}

@@ -1,0 +1,111 @@
+import type { CalendarDate } from './date';
+import { getDueDate } from './dueDate';
+import type { Month } from './month';
+import type { Plan } from './plan';
+import type { Commitment, Occurrence, OccurrenceStatus } from './records';
+import {
+  getInstallmentNo,
+  getRegularAmountCents,
+  isRepeating,
+  isScheduledInMonth,
+} from './schedule';
+
+/** One month of one commitment, as every screen, reminder, widget and export shows it. */
+export interface ProjectedOccurrence {
+  commitment: Commitment;
+  month: Month;
+  dueDate: CalendarDate;
+  amountCents: number;
+  installmentNo: number | null;
+  status: OccurrenceStatus;
+  /** The amount is a variable commitment's estimate. */
+  isEstimate: boolean;
+  /** The user set the amount of this month. */
+  isOverridden: boolean;
+  isOverdue: boolean;
+  /** The commitment is beyond the free limit after a lapse. */
+  isReadOnly: boolean;
+}
+
+/** Returns null when `commitment` has no occurrence in `month`. */
+export function projectOccurrence(
+  plan: Plan,
+  commitment: Commitment,
+  month: Month,
+): ProjectedOccurrence | null {
+  const record = plan.occurrenceIndex[month]?.[commitment.id];
+  // A payment keeps the terms that it was made with, even after the schedule leaves its month.
+  const payment = record?.status === 'paid' ? record : undefined;
+  if (!payment && !isScheduledInMonth(commitment, month)) return null;
+
+  const dueDate = payment?.paidDueDate ?? getDueDate(commitment, month, plan.holidayDates);
+  const installmentNo = payment ? payment.paidInstallmentNo : getInstallmentNo(commitment, month);
+  const overrideAmountCents = record?.overrideAmountCents ?? null;
+  const explicitAmountCents = payment?.paidAmountCents ?? overrideAmountCents;
+  const remainderCents = installmentNo === 1 ? commitment.remainderCents : 0;
+  const status =
+    getStoredStatus(commitment, record) ?? deriveStatus(commitment, dueDate, plan.today);
+  const isReadOnly = plan.readOnlyCommitmentIds.has(commitment.id);
+
+  return {
+    commitment,
+    month,
+    dueDate,
+    amountCents: explicitAmountCents ?? getRegularAmountCents(commitment, month) + remainderCents,
+    installmentNo,
+    status,
+    isEstimate: commitment.type === 'variable' && explicitAmountCents === null,
+    isOverridden: overrideAmountCents !== null,
+    isOverdue: status === 'pending' && dueDate < plan.today && !isReadOnly,
+    isReadOnly,
+  };
+}
+
+/** Returns the occurrences of `month` in the order of `plan.commitments`. */
+export function listOccurrences(plan: Plan, month: Month): ProjectedOccurrence[] {
+  const occurrences: ProjectedOccurrence[] = [];
+  for (const commitment of plan.commitments) {
+    const occurrence = projectOccurrence(plan, commitment, month);
+    if (occurrence) occurrences.push(occurrence);
+  }
+  return occurrences;
+}
+
+/** Returns the status of an occurrence that the user has not marked. */
+export function deriveStatus(
+  commitment: Commitment,
+  dueDate: CalendarDate,
+  today: CalendarDate,
+): OccurrenceStatus {
+  if (dueDate < commitment.trackingStartDate) return 'paid';
+  return commitment.isAutoPay && dueDate < today ? 'paid' : 'pending';
+}
+
+/** A skipped occurrence keeps its row and adds nothing to a total. */
+export function isCounted(occurrence: ProjectedOccurrence): boolean {
+  return occurrence.status !== 'skipped';
+}
+
+export function isPending(occurrence: ProjectedOccurrence): boolean {
+  return occurrence.status === 'pending';
+}
+
+export function compareByDueDate(first: ProjectedOccurrence, second: ProjectedOccurrence): number {
+  if (first.dueDate === second.dueDate) return 0;
+  return first.dueDate < second.dueDate ? -1 : 1;
+}
+
+/** Returns a key that is unique across months and stable across edits. */
+export function getOccurrenceKey({
+  commitment,
+  month,
+}: Pick<ProjectedOccurrence, 'commitment' | 'month'>): string {
+  return `${commitment.id}:${month}`;
+}
+
+function getStoredStatus(commitment: Commitment, record?: Occurrence): OccurrenceStatus | null {
+  if (!record) return null;
+  // A skip made before a change of type must not drop an installment or a one-off payment.
+  if (record.status === 'skipped' && !isRepeating(commitment)) return null;
+  return record.status;
+}
