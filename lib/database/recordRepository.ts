@@ -1,0 +1,105 @@
+import { eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+
+import type { RecordSet } from '@/lib/planning/records';
+
+import type { Database } from './database';
+import { commitments, occurrences, profiles, syncState, type SyncStatus } from './schema';
+
+export type RecordTable = typeof profiles | typeof commitments | typeof occurrences;
+
+type TableRecord<Table extends RecordTable> = Omit<Table['$inferSelect'], 'syncStatus'>;
+
+/** Keeps a statement well below SQLite's limit of 32,766 variables. */
+const UPSERT_BATCH_SIZE = 500;
+
+/** Returns the columns of `table` that make up its domain record. */
+export function getRecordColumns<Table extends RecordTable>(
+  table: Table,
+): Omit<Table['_']['columns'], 'syncStatus'> {
+  const { syncStatus, ...recordColumns } = getTableColumns(table);
+  return recordColumns;
+}
+
+/** Reads all records except tombstones. */
+export function readLiveRecords(database: Database): RecordSet {
+  return {
+    profiles: database
+      .select(getRecordColumns(profiles))
+      .from(profiles)
+      .where(isNull(profiles.deletedAt))
+      .all(),
+    commitments: database
+      .select(getRecordColumns(commitments))
+      .from(commitments)
+      .where(isNull(commitments.deletedAt))
+      .all(),
+    occurrences: database.select(getRecordColumns(occurrences)).from(occurrences).all(),
+  };
+}
+
+/** Writes the user's changes and queues them for sync in one transaction. Returns them as stored. */
+export function writeLocalChanges(database: Database, changes: Partial<RecordSet>): RecordSet {
+  return database.transaction((transaction) => {
+    const clockOffsetMs = transaction.select().from(syncState).all().at(0)?.clockOffsetMs ?? 0;
+    const nowMs = Date.now() + clockOffsetMs;
+    const records = {
+      profiles: assignUpdatedAt(transaction, profiles, changes.profiles ?? [], nowMs),
+      commitments: assignUpdatedAt(transaction, commitments, changes.commitments ?? [], nowMs),
+      occurrences: assignUpdatedAt(transaction, occurrences, changes.occurrences ?? [], nowMs),
+    };
+    upsertRecords(transaction, records, 'dirty');
+    return records;
+  });
+}
+
+/** Stores `records` exactly as given, replacing the rows that have their ids. */
+export function upsertRecords(
+  database: Database,
+  records: RecordSet,
+  syncStatus: SyncStatus,
+): void {
+  upsertRows(database, profiles, records.profiles, syncStatus);
+  upsertRows(database, commitments, records.commitments, syncStatus);
+  upsertRows(database, occurrences, records.occurrences, syncStatus);
+}
+
+/** `updatedAt` always rises, so an edit wins over the version it replaces even if the clock goes back. */
+function assignUpdatedAt<Row extends { id: string; updatedAt: number }>(
+  database: Database,
+  table: RecordTable,
+  records: Row[],
+  nowMs: number,
+): Row[] {
+  return records.map((record) => {
+    const storedRows = database
+      .select({ updatedAt: table.updatedAt })
+      .from(table)
+      .where(eq(table.id, record.id))
+      .all();
+    return { ...record, updatedAt: Math.max(nowMs, (storedRows.at(0)?.updatedAt ?? 0) + 1) };
+  });
+}
+
+function upsertRows<Table extends RecordTable>(
+  database: Database,
+  table: Table,
+  records: TableRecord<Table>[],
+  syncStatus: SyncStatus,
+): void {
+  const incomingValues = Object.fromEntries(
+    Object.entries(getTableColumns(table)).map(([key, column]) => [
+      key,
+      sql`excluded.${sql.identifier(column.name)}`,
+    ]),
+  );
+  for (let offset = 0; offset < records.length; offset += UPSERT_BATCH_SIZE) {
+    const rows = records
+      .slice(offset, offset + UPSERT_BATCH_SIZE)
+      .map((record) => ({ ...record, syncStatus }));
+    database
+      .insert<RecordTable>(table)
+      .values(rows as RecordTable['$inferInsert'][])
+      .onConflictDoUpdate({ target: table.id, set: incomingValues })
+      .run();
+  }
+}

@@ -1,0 +1,3 @@
+export const editor = {
+  title: 'New commitment',
+};

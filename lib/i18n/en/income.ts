@@ -1,0 +1,3 @@
+export const income = {
+  title: 'Monthly income',
+};

@@ -1,0 +1,3 @@
+export const premium = {
+  title: 'Folga Premium',
+};

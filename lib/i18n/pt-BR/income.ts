@@ -1,0 +1,5 @@
+import type * as en from '../en';
+
+export const income: typeof en.income = {
+  title: 'Renda mensal',
+};

@@ -1,0 +1,5 @@
+import type * as en from '../en';
+
+export const legal: typeof en.legal = {
+  title: 'Termos',
+};

@@ -1,0 +1,5 @@
+import type * as en from '../en';
+
+export const lock: typeof en.lock = {
+  title: 'Bloqueio do app',
+};

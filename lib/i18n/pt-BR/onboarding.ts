@@ -1,0 +1,5 @@
+import type * as en from '../en';
+
+export const onboarding: typeof en.onboarding = {
+  title: 'Boas-vindas',
+};

@@ -1,0 +1,5 @@
+import type * as en from '../en';
+
+export const profiles: typeof en.profiles = {
+  title: 'Perfis',
+};

@@ -1,0 +1,5 @@
+import type * as en from '../en';
+
+export const reminders: typeof en.reminders = {
+  title: 'Lembretes',
+};

@@ -1,0 +1,5 @@
+import type * as en from '../en';
+
+export const reports: typeof en.reports = {
+  title: 'Exportar',
+};

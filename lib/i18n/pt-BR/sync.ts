@@ -1,0 +1,5 @@
+import type * as en from '../en';
+
+export const sync: typeof en.sync = {
+  title: 'Backup e sincronização',
+};

@@ -1,0 +1,5 @@
+import type * as en from '../en';
+
+export const timeline: typeof en.timeline = {
+  title: 'Linha do tempo',
+};

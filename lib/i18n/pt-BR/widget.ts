@@ -1,0 +1,5 @@
+import type * as en from '../en';
+
+export const widget: typeof en.widget = {
+  title: 'Widget',
+};

@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+import type { Database } from '@/lib/database/database';
+
+import type { BillingService } from './billing';
+import type { SecureStorage } from './secureStorage';
+
+/** Everything that differs between a phone, the browser preview and a test. An entry point supplies it. */
+export interface Services {
+  /** Returns the one open connection. Throws when the database cannot be opened. */
+  getDatabase: () => Database;
+  secureStorage: SecureStorage;
+  billing: BillingService;
+  /** The banner that free users see on the Dashboard. */
+  AdSlot: ComponentType;
+}

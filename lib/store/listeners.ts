@@ -1,0 +1,14 @@
+import { i18n } from '@/lib/i18n';
+
+import { selectLanguage } from './selectors';
+import type { StartListening } from './types';
+
+/** Registers every reaction to a change of state, so that no screen has to trigger one. */
+export function registerListeners(startListening: StartListening): void {
+  startListening({
+    predicate: (_, state) => selectLanguage(state) !== i18n.language,
+    effect: async (_, { getState }) => {
+      await i18n.changeLanguage(selectLanguage(getState()));
+    },
+  });
+}
