@@ -1,0 +1,51 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoCommitments } from '@/components/commitments/NoCommitments';
+import { HeroCard } from '@/components/dashboard/HeroCard';
+import { NextDueSection } from '@/components/dashboard/NextDueSection';
+import { OutlookCard } from '@/components/dashboard/OutlookCard';
+import { useServices } from '@/components/shell/AppProviders';
+import { IconButton } from '@/components/ui/IconButton';
+import { TabScreen, TabScrollView } from '@/components/ui/TabScreen';
+import { capitalizeText } from '@/lib/i18n/dateFormatter';
+import { projectMonth } from '@/lib/planning/monthSummary';
+import { useAppDispatch, useAppSelector, useFormatter, usePlan } from '@/lib/store/hooks';
+import { updateSettings } from '@/lib/store/records/commitChanges';
+
+export default function DashboardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { AdSlot } = useServices();
+  const { formatMonthName, formatWeekdayDate } = useFormatter();
+  const areAmountsHidden = useAppSelector((state) => state.settings.areAmountsHidden);
+  const plan = usePlan();
+  const projection = useMemo(() => projectMonth(plan, plan.currentMonth), [plan]);
+
+  return (
+    <TabScreen
+      overline={capitalizeText(formatWeekdayDate(plan.today))}
+      title={t('dashboard.title', { month: formatMonthName(plan.currentMonth) })}
+      accessory={
+        <IconButton
+          icon={areAmountsHidden ? 'eye-off-outline' : 'eye-outline'}
+          label={t(areAmountsHidden ? 'dashboard.showAmounts' : 'dashboard.hideAmounts')}
+          onPress={() => dispatch(updateSettings({ areAmountsHidden: !areAmountsHidden }))}
+        />
+      }
+    >
+      <TabScrollView>
+        {plan.commitments.length === 0 ? (
+          <NoCommitments tab="dashboard" />
+        ) : (
+          <>
+            <HeroCard projection={projection} />
+            <OutlookCard plan={plan} />
+            <NextDueSection plan={plan} />
+          </>
+        )}
+        {!plan.isPremium && <AdSlot />}
+      </TabScrollView>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,5 @@
+import { createDeviceServices } from '@/lib/device';
+
+import { registerApp } from './registerApp';
+
+registerApp(createDeviceServices());
