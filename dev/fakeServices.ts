@@ -1,0 +1,31 @@
+import { AdPlaceholder } from '@/components/premium/AdPlaceholder';
+import type { Services } from '@/lib/services';
+
+import { FakeBilling } from './FakeBilling';
+import { FakeSecureStorage } from './FakeSecureStorage';
+import type { KeyValueStore } from './keyValueStore';
+import type { Scenario } from './scenario';
+
+export interface FakeServices extends Services {
+  billing: FakeBilling;
+}
+
+/** The services of the browser preview and of Jest. */
+export function createFakeServices(
+  scenario: Scenario,
+  storage: KeyValueStore,
+  getDatabase: Services['getDatabase'],
+): FakeServices {
+  return {
+    getDatabase,
+    secureStorage: new FakeSecureStorage(scenario, storage),
+    billing: new FakeBilling(scenario, storage),
+    AdSlot: AdPlaceholder,
+  };
+}
+
+/** Leaves the device as a purchase in an earlier launch would have. */
+export async function makeSubscriber({ billing, secureStorage }: FakeServices): Promise<void> {
+  billing.grantSubscription();
+  await secureStorage.setItem('entitlement', JSON.stringify(await billing.getEntitlement()));
+}
