@@ -1,3 +1,15 @@
 export const settings = {
-  title: 'Settings',
+  sections: { planning: 'Planning', premium: 'Premium', privacy: 'Privacy', app: 'App' },
+  income: 'Monthly income',
+  noIncome: 'Not set',
+  currency: 'Currency',
+  currencyNote: 'Changes the symbol only. Your amounts aren’t converted.',
+  holidays: 'Holidays',
+  holidaysNote: 'Bills set to move to the next business day skip this country’s bank holidays.',
+  countries: { BR: 'Brazil', PT: 'Portugal', US: 'United States' },
+  language: 'Language',
+  languages: { system: 'Same as phone', en: 'English', 'pt-BR': 'Português (Brasil)' },
+  terms: 'Terms of use',
+  privacyPolicy: 'Privacy policy',
+  version: 'Folga {{version}}',
 };

@@ -51,8 +51,8 @@ export const occurrence: typeof en.occurrence = {
     lockedMessage: 'O plano grátis mostra este mês e os dois seguintes.',
   },
   toast: {
-    paid: '{{name}}: pagamento marcado',
-    unpaid: '{{name}}: pagamento desmarcado',
+    paid: '{{name}}: pago',
+    unpaid: '{{name}}: a pagar',
     skipped: '{{name}}: mês pulado',
   },
 };
