@@ -10,15 +10,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { AppShell } from '@/components/shell/AppShell';
 import { MessageScreen } from '@/components/shell/MessageScreen';
-import { fonts } from '@/constants/typography';
+import { fontAssets } from '@/constants/fontAssets';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { startApp } from '@/lib/store/lifecycleThunks';
 
-const FONT_SOURCES = {
-  [fonts.regular]: require('@/assets/fonts/Nunito-SemiBold.ttf'),
-  [fonts.bold]: require('@/assets/fonts/Nunito-ExtraBold.ttf'),
-  ...Ionicons.font,
-};
+const FONT_SOURCES = { ...fontAssets, ...Ionicons.font };
 
 /** Puts the tabs below any screen that a link opens. */
 export const unstable_settings = { anchor: '(tabs)' };

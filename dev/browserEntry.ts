@@ -1,6 +1,7 @@
 import { registerApp } from '@/registerApp';
 
 import { openBrowserDatabase } from './browserDatabase';
+import { BrowserFileSharing } from './BrowserFileSharing';
 import { createFakeServices, makeSubscriber, type FakeServices } from './fakeServices';
 import { loadFixture, type FixtureName } from './fixtures';
 import { createScenario, type Scenario } from './scenario';
@@ -40,7 +41,10 @@ async function startPreview(): Promise<void> {
     localStorage.setItem('fixture', fixture);
   }
 
-  const services = createFakeServices(scenario, localStorage, getDatabase);
+  const services = {
+    ...createFakeServices(scenario, localStorage, getDatabase),
+    fileSharing: new BrowserFileSharing(scenario),
+  };
   if (premium === 'true') await makeSubscriber(services);
 
   // The switches apply last, because one that makes storage fail would also fail this setup.

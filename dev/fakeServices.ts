@@ -2,12 +2,18 @@ import { AdPlaceholder } from '@/components/premium/AdPlaceholder';
 import type { Services } from '@/lib/services';
 
 import { FakeBilling } from './FakeBilling';
+import { FakeBiometrics } from './FakeBiometrics';
+import { FakeFileSharing } from './FakeFileSharing';
+import { FakeScreenPrivacy } from './FakeScreenPrivacy';
 import { FakeSecureStorage } from './FakeSecureStorage';
 import type { KeyValueStore } from './keyValueStore';
 import type { Scenario } from './scenario';
 
 export interface FakeServices extends Services {
   billing: FakeBilling;
+  fileSharing: FakeFileSharing;
+  screenPrivacy: FakeScreenPrivacy;
+  biometrics: FakeBiometrics;
 }
 
 /** The services of the browser preview and of Jest. */
@@ -20,6 +26,9 @@ export function createFakeServices(
     getDatabase,
     secureStorage: new FakeSecureStorage(scenario, storage),
     billing: new FakeBilling(scenario, storage),
+    biometrics: new FakeBiometrics(scenario),
+    screenPrivacy: new FakeScreenPrivacy(),
+    fileSharing: new FakeFileSharing(scenario),
     AdSlot: AdPlaceholder,
   };
 }

@@ -2,7 +2,10 @@ import { AdPlaceholder } from '@/components/premium/AdPlaceholder';
 import type { Services } from '@/lib/services';
 
 import { unavailableBilling } from './billing';
+import { biometrics } from './biometrics';
 import { getDatabase } from './database';
+import { fileSharing } from './fileSharing';
+import { screenPrivacy } from './screenPrivacy';
 import { secureStorage } from './secureStorage';
 
 export function createDeviceServices(): Services {
@@ -10,6 +13,9 @@ export function createDeviceServices(): Services {
     getDatabase,
     secureStorage,
     billing: unavailableBilling,
+    biometrics,
+    screenPrivacy,
+    fileSharing,
     AdSlot: AdPlaceholder,
   };
 }

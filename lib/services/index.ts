@@ -3,6 +3,9 @@ import type { ComponentType } from 'react';
 import type { Database } from '@/lib/database/database';
 
 import type { BillingService } from './billing';
+import type { Biometrics } from './biometrics';
+import type { FileSharing } from './fileSharing';
+import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStorage } from './secureStorage';
 
 /** Everything that differs between a phone, the browser preview and a test. An entry point supplies it. */
@@ -11,6 +14,9 @@ export interface Services {
   getDatabase: () => Database;
   secureStorage: SecureStorage;
   billing: BillingService;
+  biometrics: Biometrics;
+  screenPrivacy: ScreenPrivacy;
+  fileSharing: FileSharing;
   /** The banner that free users see on the Dashboard. */
   AdSlot: ComponentType;
 }

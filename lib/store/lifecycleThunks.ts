@@ -10,6 +10,7 @@ import {
   readDeviceEnvironment,
   startupFailed,
 } from './lifecycleSlice';
+import { loadLock } from './lock/lockThunks';
 import { loadCachedEntitlement, refreshEntitlement } from './premium/entitlementThunks';
 import { recordsLoaded } from './records/recordsSlice';
 import { settingsChanged } from './settingsSlice';
@@ -22,6 +23,8 @@ export function loadStoredState(): AppThunk<Promise<void>> {
     await migrateDatabase(database);
     dispatch(settingsChanged(readSettings(database)));
     dispatch(recordsLoaded(readLiveRecords(database)));
+    // The lock comes first: after a reinstall it clears what secure storage has kept.
+    await dispatch(loadLock());
     await dispatch(loadCachedEntitlement());
   };
 }

@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
 import { lifecycleReducer } from './lifecycleSlice';
+import { lockReducer } from './lock/lockSlice';
 import { entitlementReducer } from './premium/entitlementSlice';
 import { recordsReducer } from './records/recordsSlice';
 import { settingsReducer } from './settingsSlice';
@@ -11,5 +12,6 @@ export const rootReducer = combineReducers({
   lifecycle: lifecycleReducer,
   records: recordsReducer,
   settings: settingsReducer,
+  lock: lockReducer,
   toast: toastReducer,
 });

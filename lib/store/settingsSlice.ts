@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/database/settingsRepository';
 
+import { allDataDeleted } from './privacy/actions';
+
 const settingsSlice = createSlice({
   name: 'settings',
   initialState: DEFAULT_SETTINGS,
@@ -11,6 +13,7 @@ const settingsSlice = createSlice({
       ...action.payload,
     }),
   },
+  extraReducers: (builder) => builder.addCase(allDataDeleted, () => DEFAULT_SETTINGS),
 });
 
 export const { settingsChanged } = settingsSlice.actions;

@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Occurrence } from '@/lib/planning/records';
 
+import { allDataDeleted } from './privacy/actions';
+
 export interface Toast {
   message: string;
   tone: 'success' | 'info' | 'error';
@@ -16,6 +18,7 @@ const toastSlice = createSlice({
     toastShown: (_, action: PayloadAction<Toast>) => action.payload,
     toastDismissed: () => null,
   },
+  extraReducers: (builder) => builder.addCase(allDataDeleted, () => null),
 });
 
 const { toastShown } = toastSlice.actions;

@@ -8,6 +8,8 @@ import {
   type RecordSet,
 } from '@/lib/planning/records';
 
+import { allDataDeleted } from '../privacy/actions';
+
 /** A copy of the live records in SQLite. Profiles and commitments are in creation order. */
 interface RecordsState {
   profiles: Profile[];
@@ -28,6 +30,7 @@ const recordsSlice = createSlice({
     recordsChanged: (state, action: PayloadAction<RecordSet>) =>
       mergeRecords(original(state), action.payload),
   },
+  extraReducers: (builder) => builder.addCase(allDataDeleted, () => EMPTY_STATE),
 });
 
 // Works on plain state: an Immer draft would create a proxy for every record that is compared.
