@@ -5,15 +5,18 @@ import type { Profile } from './records';
 /** Returns the income of `month` without its one-month override, or null when there is none. */
 export function getRegularIncomeCents(profile: Profile, month: Month): number | null {
   const change = findApplicableChange(profile.incomeChanges, month);
-  return toIncome(change ? change.amountCents : profile.monthlyIncomeCents);
+  return normalizeIncomeCents(change ? change.amountCents : profile.monthlyIncomeCents);
 }
 
 /** Returns null when `month` has no income. */
 export function getIncomeCents(profile: Profile, month: Month): number | null {
   const override = profile.incomeOverrides.find((entry) => entry.month === month);
-  return override ? toIncome(override.amountCents) : getRegularIncomeCents(profile, month);
+  return override
+    ? normalizeIncomeCents(override.amountCents)
+    : getRegularIncomeCents(profile, month);
 }
 
-function toIncome(amountCents: number | null): number | null {
+/** Zero counts as no income. */
+export function normalizeIncomeCents(amountCents: number | null): number | null {
   return amountCents === 0 ? null : amountCents;
 }

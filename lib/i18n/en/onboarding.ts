@@ -1,3 +1,36 @@
 export const onboarding = {
-  title: 'Welcome',
+  skip: 'Skip',
+  next: 'Next',
+  position: 'Card {{number}} of {{total}}',
+  cards: {
+    commitments: {
+      title: 'See next month before it arrives',
+      message:
+        'Hi, I’m Capi! Tell me your bills and installments and I’ll show how much of your income is still yours.',
+    },
+    gauge: {
+      title: 'Know what fits before you buy',
+      message: 'I show how much of each month is already committed, and when things start to ease.',
+    },
+    reminders: {
+      title: 'No more surprise due dates',
+      message:
+        'I’ll remind you before each bill. No account needed: everything stays on your phone.',
+    },
+  },
+  sample: {
+    everyMonth: 'every month',
+    phone: 'Phone',
+    lastInstallment: 'Last installment!',
+    freed: '+{{amount}} a month',
+    reminder: 'Rent is due tomorrow',
+    paid: 'Paid',
+    private: 'Private',
+    offline: 'works offline',
+  },
+  incomeTitle: 'How much comes in each month?',
+  incomeMessage: 'With your take-home pay I can show how much of it is already committed.',
+  incomeHint: 'Optional. You can add it later.',
+  privacyNote: 'Stays on this phone. No account needed.',
+  start: 'Start planning',
 };
