@@ -1,21 +1,39 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { createFreeEntitlement, type Entitlement } from '@/lib/planning/entitlement';
+import {
+  createFreeEntitlement,
+  getEntitlementStatus,
+  isEntitlementActive,
+  type Entitlement,
+  type EntitlementStatus,
+} from '@/lib/planning/entitlement';
 
+/** `status` and `isActive` date from when `cached` was last compared with the clock. */
 interface EntitlementState {
   /** The store's latest answer. */
   cached: Entitlement;
-  /** Whether that answer granted premium when it was last compared with the clock. */
+  status: EntitlementStatus;
   isActive: boolean;
 }
 
-const initialState: EntitlementState = { cached: createFreeEntitlement(0), isActive: false };
+const initialState: EntitlementState = {
+  cached: createFreeEntitlement(0),
+  status: 'free',
+  isActive: false,
+};
 
 const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState,
   reducers: {
-    entitlementEvaluated: (_, action: PayloadAction<EntitlementState>) => action.payload,
+    entitlementEvaluated: (
+      _,
+      { payload: { cached, nowMs } }: PayloadAction<{ cached: Entitlement; nowMs: number }>,
+    ) => ({
+      cached,
+      status: getEntitlementStatus(cached, nowMs),
+      isActive: isEntitlementActive(cached, nowMs),
+    }),
   },
 });
 

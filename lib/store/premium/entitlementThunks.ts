@@ -1,5 +1,5 @@
 import { logFailure } from '@/lib/logging';
-import { isEntitlementActive, type Entitlement } from '@/lib/planning/entitlement';
+import type { Entitlement } from '@/lib/planning/entitlement';
 
 import type { AppThunk } from '../types';
 import { entitlementEvaluated } from './entitlementSlice';
@@ -20,10 +20,21 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
     dispatch(evaluateEntitlement(getState().entitlement.cached));
     try {
-      await dispatch(cacheEntitlement(await services.billing.getEntitlement()));
+      await dispatch(cacheUnlessSuperseded(services.billing.getEntitlement()));
     } catch (error) {
       logFailure('Entitlement refresh', error);
     }
+  };
+}
+
+/** Drops the answer to `request` when a purchase or another answer granted premium while it was pending. */
+export function cacheUnlessSuperseded(request: Promise<Entitlement>): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const cachedAtRequest = getState().entitlement.cached;
+    const entitlement = await request;
+    const { cached, isActive } = getState().entitlement;
+    const isSuperseded = cached !== cachedAtRequest && isActive;
+    if (!isSuperseded) await dispatch(cacheEntitlement(entitlement));
   };
 }
 
@@ -40,5 +51,5 @@ export function cacheEntitlement(entitlement: Entitlement): AppThunk<Promise<voi
 }
 
 function evaluateEntitlement(cached: Entitlement): ReturnType<typeof entitlementEvaluated> {
-  return entitlementEvaluated({ cached, isActive: isEntitlementActive(cached, Date.now()) });
+  return entitlementEvaluated({ cached, nowMs: Date.now() });
 }
