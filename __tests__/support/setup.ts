@@ -8,6 +8,13 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 jest.mock('expo-crypto', () => jest.requireActual('./nodeCrypto'));
 jest.mock('@/lib/logging');
+// FlashList measures native views. The Jest setup that it ships names an export that 2.0.2 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 4, width: 390, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
 
 configureGlobal({ seed: 20270109 });
 

@@ -1,30 +1,22 @@
 import { getMonthOfDate } from './date';
 import { addMonths, getEarlierMonth, listMonths, type Month } from './month';
 import { isMonthVisible, type Plan } from './plan';
-import {
-  compareByDueDate,
-  isPending,
-  listOccurrences,
-  projectOccurrence,
-  type ProjectedOccurrence,
-} from './projection';
+import { isPending, listOccurrences, sortByDueDate, type ProjectedOccurrence } from './projection';
 import { findNextScheduledMonth } from './schedule';
 
 const NEXT_DUE_COUNT = 5;
 
 /** Returns every overdue occurrence, this month's included, oldest first. */
 export function listOverdueOccurrences(plan: Plan): ProjectedOccurrence[] {
-  const overdueOccurrences: ProjectedOccurrence[] = [];
-  for (const month of listMonths(getFirstTrackedMonth(plan), plan.currentMonth)) {
-    const records = plan.occurrenceIndex[month];
-    for (const commitment of plan.commitments) {
+  const overdueOccurrences = listMonths(getFirstTrackedMonth(plan), plan.currentMonth).flatMap(
+    (month) => {
       // Most of the history is paid, and needs no projection.
-      if (records?.[commitment.id]?.status === 'paid') continue;
-      const occurrence = projectOccurrence(plan, commitment, month);
-      if (occurrence?.isOverdue) overdueOccurrences.push(occurrence);
-    }
-  }
-  return overdueOccurrences.sort(compareByDueDate);
+      const records = plan.occurrenceIndex[month];
+      const unpaid = plan.commitments.filter(({ id }) => records?.[id]?.status !== 'paid');
+      return listOccurrences(plan, month, unpaid).filter(({ isOverdue }) => isOverdue);
+    },
+  );
+  return sortByDueDate(overdueOccurrences);
 }
 
 /**
@@ -50,7 +42,7 @@ export function listNextDueOccurrences(plan: Plan): ProjectedOccurrence[] {
   let nextDue: ProjectedOccurrence[] = [];
   for (const { month, occurrences } of iterateUpcomingMonths(plan)) {
     if (!isMonthVisible(plan, month)) break;
-    nextDue = [...nextDue, ...occurrences].sort(compareByDueDate).slice(0, NEXT_DUE_COUNT);
+    nextDue = sortByDueDate([...nextDue, ...occurrences]).slice(0, NEXT_DUE_COUNT);
 
     // An occurrence shifted into the next month can still be overtaken by one of that month.
     const lastOccurrence = nextDue.at(NEXT_DUE_COUNT - 1);

@@ -2,13 +2,16 @@
 export type Month = string;
 
 export const MONTHS_PER_YEAR = 12;
+/** The range of months that a picker offers and a link may name. */
+export const MIN_MONTH: Month = '1990-01';
+export const MAX_MONTH: Month = '2199-12';
 
-const MONTH_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])$/;
+const MONTH_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
 const COMMON_YEAR_DAY_COUNTS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const FEBRUARY = 2;
 
 export function isMonth(text: string): boolean {
-  return MONTH_PATTERN.test(text);
+  return MONTH_PATTERN.test(text) && text >= MIN_MONTH && text <= MAX_MONTH;
 }
 
 export function createMonth(year: number, monthNumber: number): Month {
@@ -24,8 +27,11 @@ export function getMonthNumber(month: Month): number {
   return Number(month.slice(5, 7));
 }
 
+/** The projection converts the same few months for every commitment. */
+const monthIndexCache: Partial<Record<Month, number>> = {};
+
 function toMonthIndex(month: Month): number {
-  return getYear(month) * MONTHS_PER_YEAR + getMonthNumber(month) - 1;
+  return (monthIndexCache[month] ??= getYear(month) * MONTHS_PER_YEAR + getMonthNumber(month) - 1);
 }
 
 export function addMonths(month: Month, monthCount: number): Month {

@@ -4,10 +4,10 @@ import { sumAmountCents } from './money';
 import type { Month } from './month';
 import type { Plan } from './plan';
 import {
-  compareByDueDate,
   isCounted,
   isPending,
   listOccurrences,
+  sortByDueDate,
   type ProjectedOccurrence,
 } from './projection';
 import { CATEGORIES, type Category, type Profile } from './records';
@@ -56,7 +56,7 @@ export function getMonthSummary(plan: Plan, month: Month): MonthSummary {
 }
 
 export function projectMonth(plan: Plan, month: Month): MonthProjection {
-  const occurrences = listOccurrences(plan, month).sort(compareByDueDate);
+  const occurrences = sortByDueDate(listOccurrences(plan, month));
   const pendingOccurrences = occurrences.filter(isPending);
   return {
     ...summarizeOccurrences(plan, month, occurrences),

@@ -27,48 +27,59 @@ export interface ProjectedOccurrence {
   isReadOnly: boolean;
 }
 
+/** Returns the occurrences of `month` in the order of `commitments`. */
+export function listOccurrences(
+  plan: Plan,
+  month: Month,
+  commitments: readonly Commitment[] = plan.commitments,
+): ProjectedOccurrence[] {
+  const { today, holidayDates, readOnlyCommitmentIds } = plan;
+  const records = plan.occurrenceIndex[month];
+  // Commitments share at most 31 due dates of each kind, so each is computed once.
+  const unshiftedDatesByDay: CalendarDate[] = [];
+  const shiftedDatesByDay: CalendarDate[] = [];
+  const occurrences: ProjectedOccurrence[] = [];
+
+  for (const commitment of commitments) {
+    const record = records?.[commitment.id];
+    // A payment keeps the terms that it was made with, even after the schedule leaves its month.
+    const payment = record?.status === 'paid' ? record : undefined;
+    if (!payment && !isScheduledInMonth(commitment, month)) continue;
+
+    const datesByDay = commitment.shiftOnHoliday ? shiftedDatesByDay : unshiftedDatesByDay;
+    datesByDay[commitment.dueDay] ??= getDueDate(commitment, month, holidayDates);
+    const dueDate = payment?.paidDueDate ?? datesByDay[commitment.dueDay];
+    const installmentNo = payment ? payment.paidInstallmentNo : getInstallmentNo(commitment, month);
+    const overrideAmountCents = record?.overrideAmountCents ?? null;
+    const explicitAmountCents = payment?.paidAmountCents ?? overrideAmountCents;
+    const remainderCents = installmentNo === 1 ? commitment.remainderCents : 0;
+    const storedStatus = record && getStoredStatus(commitment, record);
+    const status = storedStatus ?? deriveStatus(commitment, dueDate, today);
+    const isReadOnly = readOnlyCommitmentIds.has(commitment.id);
+
+    occurrences.push({
+      commitment,
+      month,
+      dueDate,
+      amountCents: explicitAmountCents ?? getRegularAmountCents(commitment, month) + remainderCents,
+      installmentNo,
+      status,
+      isEstimate: commitment.type === 'variable' && explicitAmountCents === null,
+      isOverridden: overrideAmountCents !== null,
+      isOverdue: status === 'pending' && dueDate < today && !isReadOnly,
+      isReadOnly,
+    });
+  }
+  return occurrences;
+}
+
 /** Returns null when `commitment` has no occurrence in `month`. */
 export function projectOccurrence(
   plan: Plan,
   commitment: Commitment,
   month: Month,
 ): ProjectedOccurrence | null {
-  const record = plan.occurrenceIndex[month]?.[commitment.id];
-  // A payment keeps the terms that it was made with, even after the schedule leaves its month.
-  const payment = record?.status === 'paid' ? record : undefined;
-  if (!payment && !isScheduledInMonth(commitment, month)) return null;
-
-  const dueDate = payment?.paidDueDate ?? getDueDate(commitment, month, plan.holidayDates);
-  const installmentNo = payment ? payment.paidInstallmentNo : getInstallmentNo(commitment, month);
-  const overrideAmountCents = record?.overrideAmountCents ?? null;
-  const explicitAmountCents = payment?.paidAmountCents ?? overrideAmountCents;
-  const remainderCents = installmentNo === 1 ? commitment.remainderCents : 0;
-  const status =
-    getStoredStatus(commitment, record) ?? deriveStatus(commitment, dueDate, plan.today);
-  const isReadOnly = plan.readOnlyCommitmentIds.has(commitment.id);
-
-  return {
-    commitment,
-    month,
-    dueDate,
-    amountCents: explicitAmountCents ?? getRegularAmountCents(commitment, month) + remainderCents,
-    installmentNo,
-    status,
-    isEstimate: commitment.type === 'variable' && explicitAmountCents === null,
-    isOverridden: overrideAmountCents !== null,
-    isOverdue: status === 'pending' && dueDate < plan.today && !isReadOnly,
-    isReadOnly,
-  };
-}
-
-/** Returns the occurrences of `month` in the order of `plan.commitments`. */
-export function listOccurrences(plan: Plan, month: Month): ProjectedOccurrence[] {
-  const occurrences: ProjectedOccurrence[] = [];
-  for (const commitment of plan.commitments) {
-    const occurrence = projectOccurrence(plan, commitment, month);
-    if (occurrence) occurrences.push(occurrence);
-  }
-  return occurrences;
+  return listOccurrences(plan, month, [commitment]).at(0) ?? null;
 }
 
 /** Returns the status of an occurrence that the user has not marked. */
@@ -90,6 +101,17 @@ export function isPending(occurrence: ProjectedOccurrence): boolean {
   return occurrence.status === 'pending';
 }
 
+/** A stable sort. It orders the few distinct dates rather than the many occurrences. */
+export function sortByDueDate(occurrences: readonly ProjectedOccurrence[]): ProjectedOccurrence[] {
+  const occurrencesByDate: Record<CalendarDate, ProjectedOccurrence[]> = {};
+  for (const occurrence of occurrences)
+    (occurrencesByDate[occurrence.dueDate] ??= []).push(occurrence);
+
+  const sorted: ProjectedOccurrence[] = [];
+  for (const date of Object.keys(occurrencesByDate).sort()) sorted.push(...occurrencesByDate[date]);
+  return sorted;
+}
+
 export function compareByDueDate(first: ProjectedOccurrence, second: ProjectedOccurrence): number {
   if (first.dueDate === second.dueDate) return 0;
   return first.dueDate < second.dueDate ? -1 : 1;
@@ -103,8 +125,7 @@ export function getOccurrenceKey({
   return `${commitment.id}:${month}`;
 }
 
-function getStoredStatus(commitment: Commitment, record?: Occurrence): OccurrenceStatus | null {
-  if (!record) return null;
+function getStoredStatus(commitment: Commitment, record: Occurrence): OccurrenceStatus | null {
   // A skip made before a change of type must not drop an installment or a one-off payment.
   if (record.status === 'skipped' && !isRepeating(commitment)) return null;
   return record.status;

@@ -58,6 +58,7 @@ export function getInstallmentNo(commitment: Commitment, month: Month): number |
 
 /** Returns the price in force in `month`, before any remainder, override or payment. */
 export function getRegularAmountCents(commitment: Commitment, month: Month): number {
+  if (commitment.amountChanges.length === 0) return commitment.amountCents;
   const change = findApplicableChange(commitment.amountChanges, month);
   return (change ?? commitment).amountCents;
 }
