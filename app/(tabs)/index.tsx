@@ -6,11 +6,12 @@ import { HeroCard } from '@/components/dashboard/HeroCard';
 import { NextDueSection } from '@/components/dashboard/NextDueSection';
 import { OutlookCard } from '@/components/dashboard/OutlookCard';
 import { useServices } from '@/components/shell/AppProviders';
+import { useTabPlan } from '@/components/shell/useTabPlan';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen, TabScrollView } from '@/components/ui/TabScreen';
 import { capitalizeText } from '@/lib/i18n/dateFormatter';
 import { projectMonth } from '@/lib/planning/monthSummary';
-import { useAppDispatch, useAppSelector, useFormatter, usePlan } from '@/lib/store/hooks';
+import { useAppDispatch, useAppSelector, useFormatter } from '@/lib/store/hooks';
 import { updateSettings } from '@/lib/store/records/commitChanges';
 
 export default function DashboardScreen(): ReactElement {
@@ -19,7 +20,7 @@ export default function DashboardScreen(): ReactElement {
   const { AdSlot } = useServices();
   const { formatMonthName, formatWeekdayDate } = useFormatter();
   const areAmountsHidden = useAppSelector((state) => state.settings.areAmountsHidden);
-  const plan = usePlan();
+  const plan = useTabPlan();
   const projection = useMemo(() => projectMonth(plan, plan.currentMonth), [plan]);
 
   return (

@@ -52,23 +52,31 @@ export function createMonthSummary(
 export function getMonthSummary(plan: Plan, month: Month): MonthSummary {
   const summaries = summaryCache.get(plan) ?? {};
   summaryCache.set(plan, summaries);
-  return (summaries[month] ??= summarizeOccurrences(plan, month, listOccurrences(plan, month)));
+  return (summaries[month] ??= createMonthSummary(
+    plan.profile,
+    month,
+    sumOccurrences(listOccurrences(plan, month)).committedCents,
+  ));
 }
 
 export function projectMonth(plan: Plan, month: Month): MonthProjection {
   const occurrences = sortByDueDate(listOccurrences(plan, month));
-  const pendingOccurrences = occurrences.filter(isPending);
+  const { committedCents, unpaidCents } = sumOccurrences(occurrences);
   return {
-    ...summarizeOccurrences(plan, month, occurrences),
+    ...createMonthSummary(plan.profile, month, committedCents),
     occurrences,
-    unpaidCents: sumAmountCents(pendingOccurrences),
-    isFullyPaid: pendingOccurrences.length === 0 && occurrences.some(isCounted),
+    unpaidCents,
+    isFullyPaid: !occurrences.some(isPending) && occurrences.some(isCounted),
   };
 }
 
 /** Returns the categories that have an amount in `month`, largest first. */
 export function getCategoryTotals(plan: Plan, month: Month): CategoryTotal[] {
-  const occurrences = listOccurrences(plan, month).filter(isCounted);
+  return sumByCategory(listOccurrences(plan, month));
+}
+
+export function sumByCategory(allOccurrences: readonly ProjectedOccurrence[]): CategoryTotal[] {
+  const occurrences = allOccurrences.filter(isCounted);
   return CATEGORIES.map((category) => ({
     category,
     amountCents: sumAmountCents(
@@ -79,10 +87,15 @@ export function getCategoryTotals(plan: Plan, month: Month): CategoryTotal[] {
     .sort((first, second) => second.amountCents - first.amountCents);
 }
 
-function summarizeOccurrences(
-  plan: Plan,
-  month: Month,
-  occurrences: ProjectedOccurrence[],
-): MonthSummary {
-  return createMonthSummary(plan.profile, month, sumAmountCents(occurrences.filter(isCounted)));
+function sumOccurrences(occurrences: ProjectedOccurrence[]): {
+  committedCents: number;
+  unpaidCents: number;
+} {
+  let paidCents = 0;
+  let unpaidCents = 0;
+  for (const { status, amountCents } of occurrences) {
+    if (status === 'pending') unpaidCents += amountCents;
+    else if (status === 'paid') paidCents += amountCents;
+  }
+  return { committedCents: paidCents + unpaidCents, unpaidCents };
 }
