@@ -7,7 +7,7 @@ import type { ProjectedOccurrence } from '@/lib/planning/projection';
 const DUE_SOON_DAYS = 3;
 
 export function formatOccurrenceAmount(
-  { amountCents, isEstimate }: ProjectedOccurrence,
+  { amountCents, isEstimate }: Pick<ProjectedOccurrence, 'amountCents' | 'isEstimate'>,
   formatter: Formatter,
 ): string {
   return `${isEstimate ? '≈\u00a0' : ''}${formatter.formatMoney(amountCents)}`;
