@@ -1,0 +1,37 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type FocusEvent } from 'react-native';
+import type { OtpInputRef } from 'react-native-otp-entry';
+
+import { useAppSelector } from '@/lib/store/hooks';
+import { selectIsLocked } from '@/lib/store/lock/selectors';
+
+import { LockOverlay } from './LockOverlay';
+import { useLockLifecycle } from './useLockLifecycle';
+
+/** Draws the lock over `children`. They stay mounted, so links continue and forms keep their input. */
+export function LockGuard({ children }: { children: ReactNode }): ReactElement {
+  const isLocked = useAppSelector(selectIsLocked);
+  const pinInputRef = useRef<OtpInputRef>(null);
+  useLockLifecycle();
+
+  // A hardware keyboard, or `autoFocus` on a linked screen, can move the focus below the overlay.
+  function trapFocus(event: FocusEvent): void {
+    if (!isLocked) return;
+    event.target.blur();
+    pinInputRef.current?.focus();
+  }
+
+  return (
+    <>
+      {/* If it were collapsable, toggling `aria-hidden` would reparent the native navigator. */}
+      <View aria-hidden={isLocked} collapsable={false} onFocus={trapFocus} style={styles.content}>
+        {children}
+      </View>
+      {isLocked && <LockOverlay inputRef={pinInputRef} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});
