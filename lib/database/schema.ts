@@ -31,29 +31,33 @@ export const profiles = sqliteTable('profiles', {
   deletedAt: integer('deleted_at'),
 });
 
-export const commitments = sqliteTable('commitments', {
-  ...syncedColumns,
-  profileId: text('profile_id').notNull(),
-  name: text('name').notNull(),
-  type: text('type').$type<CommitmentType>().notNull(),
-  amountCents: integer('amount_cents').notNull(),
-  category: text('category').$type<Category>().notNull(),
-  dueDay: integer('due_day').notNull(),
-  startMonth: text('start_month').notNull(),
-  endMonth: text('end_month'),
-  installmentCount: integer('installment_count'),
-  firstInstallmentNo: integer('first_installment_no'),
-  remainderCents: integer('remainder_cents').notNull(),
-  intervalMonths: integer('interval_months').$type<IntervalMonths>().notNull(),
-  amountChanges: text('amount_changes', { mode: 'json' }).$type<MonthAmount[]>().notNull(),
-  reminderLeadDays: integer('reminder_lead_days').notNull(),
-  shiftOnHoliday: integer('shift_on_holiday', { mode: 'boolean' }).notNull(),
-  isAutoPay: integer('is_auto_pay', { mode: 'boolean' }).notNull(),
-  note: text('note'),
-  trackingStartDate: text('tracking_start_date').notNull(),
-  createdAt: integer('created_at').notNull(),
-  deletedAt: integer('deleted_at'),
-});
+export const commitments = sqliteTable(
+  'commitments',
+  {
+    ...syncedColumns,
+    profileId: text('profile_id').notNull(),
+    name: text('name').notNull(),
+    type: text('type').$type<CommitmentType>().notNull(),
+    amountCents: integer('amount_cents').notNull(),
+    category: text('category').$type<Category>().notNull(),
+    dueDay: integer('due_day').notNull(),
+    startMonth: text('start_month').notNull(),
+    endMonth: text('end_month'),
+    installmentCount: integer('installment_count'),
+    firstInstallmentNo: integer('first_installment_no'),
+    remainderCents: integer('remainder_cents').notNull(),
+    intervalMonths: integer('interval_months').$type<IntervalMonths>().notNull(),
+    amountChanges: text('amount_changes', { mode: 'json' }).$type<MonthAmount[]>().notNull(),
+    reminderLeadDays: integer('reminder_lead_days').notNull(),
+    shiftOnHoliday: integer('shift_on_holiday', { mode: 'boolean' }).notNull(),
+    isAutoPay: integer('is_auto_pay', { mode: 'boolean' }).notNull(),
+    note: text('note'),
+    trackingStartDate: text('tracking_start_date').notNull(),
+    createdAt: integer('created_at').notNull(),
+    deletedAt: integer('deleted_at'),
+  },
+  (table) => [index('commitments_sync_status').on(table.syncStatus)],
+);
 
 export const occurrences = sqliteTable(
   'occurrences',
@@ -96,9 +100,12 @@ export const syncState = sqliteTable('sync_state', {
   id: integer('id').primaryKey(),
   /** The account that the local data is synced with. It outlives a sign-out. */
   userId: text('user_id').notNull(),
-  epoch: text('epoch'),
-  cursor: integer('cursor').notNull(),
+  epoch: text('epoch').notNull(),
+  cursor: integer('cursor').notNull().default(0),
+  isFirstPullComplete: integer('is_first_pull_complete', { mode: 'boolean' })
+    .notNull()
+    .default(false),
   /** Server time minus device time. */
-  clockOffsetMs: integer('clock_offset_ms').notNull(),
+  clockOffsetMs: integer('clock_offset_ms').notNull().default(0),
   lastSyncAt: integer('last_sync_at'),
 });

@@ -5,7 +5,6 @@ export type Backup = Schemas['Backup'];
 export type PullResponse = Schemas['PullResponse'];
 export type PushResult = Schemas['PushResult'];
 export type SyncRecord = Schemas['SyncRecord'];
-export type RecordType = SyncRecord['type'];
 
 /** The most records in one push or one pulled page. */
 export const MAX_BATCH_SIZE = 500;

@@ -32,3 +32,7 @@ export function toRecordSet(syncRecords: SyncRecord[]): RecordSet {
   }
   return records;
 }
+
+export function listIds(records: { id: string }[]): string[] {
+  return records.map(({ id }) => id);
+}

@@ -24,6 +24,7 @@ CREATE TABLE `commitments` (
 	`deleted_at` integer
 );
 --> statement-breakpoint
+CREATE INDEX `commitments_sync_status` ON `commitments` (`sync_status`);--> statement-breakpoint
 CREATE TABLE `occurrences` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,
@@ -67,8 +68,9 @@ CREATE TABLE `settings` (
 CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
-	`epoch` text,
-	`cursor` integer NOT NULL,
-	`clock_offset_ms` integer NOT NULL,
+	`epoch` text NOT NULL,
+	`cursor` integer DEFAULT 0 NOT NULL,
+	`is_first_pull_complete` integer DEFAULT false NOT NULL,
+	`clock_offset_ms` integer DEFAULT 0 NOT NULL,
 	`last_sync_at` integer
 );

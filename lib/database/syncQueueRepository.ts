@@ -1,0 +1,103 @@
+import { count, eq, inArray } from 'drizzle-orm';
+
+import type { RecordSet } from '@/lib/planning/records';
+
+import type { Database } from './database';
+import { getRecordColumns } from './recordRepository';
+import { commitments, occurrences, profiles, type SyncStatus } from './schema';
+
+export const RECORD_TABLES = [profiles, commitments, occurrences];
+
+export interface RowVersion {
+  updatedAt: number;
+  syncStatus: SyncStatus;
+}
+
+/** Reads at most `limit` dirty records, parents first. */
+export function readDirtyRecords(database: Database, limit: number): RecordSet {
+  const dirtyProfiles = database
+    .select(getRecordColumns(profiles))
+    .from(profiles)
+    .where(eq(profiles.syncStatus, 'dirty'))
+    .limit(limit)
+    .all();
+  const dirtyCommitments = database
+    .select(getRecordColumns(commitments))
+    .from(commitments)
+    .where(eq(commitments.syncStatus, 'dirty'))
+    .limit(limit - dirtyProfiles.length)
+    .all();
+  const dirtyOccurrences = database
+    .select(getRecordColumns(occurrences))
+    .from(occurrences)
+    .where(eq(occurrences.syncStatus, 'dirty'))
+    .limit(limit - dirtyProfiles.length - dirtyCommitments.length)
+    .all();
+  return { profiles: dirtyProfiles, commitments: dirtyCommitments, occurrences: dirtyOccurrences };
+}
+
+export function hasDirtyRecords(database: Database): boolean {
+  return Object.values(readDirtyRecords(database, 1)).flat().length > 0;
+}
+
+export function countDirtyRecords(database: Database): number {
+  let totalCount = 0;
+  for (const table of RECORD_TABLES) {
+    const [{ rowCount }] = database
+      .select({ rowCount: count() })
+      .from(table)
+      .where(eq(table.syncStatus, 'dirty'))
+      .all();
+    totalCount += rowCount;
+  }
+  return totalCount;
+}
+
+/** Lists the distinct names of rejected records. An occurrence goes by its commitment's name. */
+export function listRejectedNames(database: Database): string[] {
+  return database
+    .select({ name: profiles.name })
+    .from(profiles)
+    .where(eq(profiles.syncStatus, 'rejected'))
+    .union(
+      database
+        .select({ name: commitments.name })
+        .from(commitments)
+        .where(eq(commitments.syncStatus, 'rejected')),
+    )
+    .union(
+      database
+        .select({ name: commitments.name })
+        .from(occurrences)
+        .innerJoin(commitments, eq(commitments.id, occurrences.commitmentId))
+        .where(eq(occurrences.syncStatus, 'rejected')),
+    )
+    .all()
+    .map(({ name }) => name);
+}
+
+/** Maps each of `ids` that has a row, in any record table, to its version. */
+export function readRowVersions(database: Database, ids: string[]): Map<string, RowVersion> {
+  const rows = RECORD_TABLES.flatMap((table) =>
+    database
+      .select({ id: table.id, updatedAt: table.updatedAt, syncStatus: table.syncStatus })
+      .from(table)
+      .where(inArray(table.id, ids))
+      .all(),
+  );
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export function updateRowVersions(
+  database: Database,
+  ids: string[],
+  changes: Partial<RowVersion>,
+): void {
+  for (const table of RECORD_TABLES) {
+    database.update(table).set(changes).where(inArray(table.id, ids)).run();
+  }
+}
+
+export function markAllRecordsDirty(database: Database): void {
+  for (const table of RECORD_TABLES) database.update(table).set({ syncStatus: 'dirty' }).run();
+}
