@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppLockRow } from '@/components/lock/AppLockRow';
+import { DeleteAllDataRow } from '@/components/privacy/DeleteAllDataRow';
 import { CurrencyRow } from '@/components/settings/CurrencyRow';
 import { HolidaysRow } from '@/components/settings/HolidaysRow';
 import { IncomeRow } from '@/components/settings/IncomeRow';
@@ -22,6 +24,10 @@ export default function SettingsScreen(): ReactElement {
           <IncomeRow />
           <CurrencyRow />
           <HolidaysRow />
+        </ListGroup>
+        <ListGroup title={t('settings.sections.privacy')}>
+          <AppLockRow />
+          <DeleteAllDataRow />
         </ListGroup>
         <ListGroup title={t('settings.sections.app')}>
           <LanguageRow />

@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 
+import { LockGuard } from '@/components/lock/LockGuard';
 import { ModalProvider } from '@/components/ui/ModalProvider';
+import { useAppSelector } from '@/lib/store/hooks';
+import { selectIsLocked } from '@/lib/store/lock/selectors';
 
 import { RootStack } from './RootStack';
 import { useAppLifecycle } from './useAppLifecycle';
 
 /** The started app: its screens and everything that is drawn over them. */
 export function AppShell(): ReactElement {
+  const isLocked = useAppSelector(selectIsLocked);
   useAppLifecycle();
   return (
-    <ModalProvider isSuspended={false}>
-      <RootStack />
-    </ModalProvider>
+    <LockGuard>
+      <ModalProvider isSuspended={isLocked}>
+        <RootStack />
+      </ModalProvider>
+    </LockGuard>
   );
 }
