@@ -5,11 +5,13 @@ import { BrowserFileSharing } from './BrowserFileSharing';
 import { createFakeServices, makeSubscriber, type FakeServices } from './fakeServices';
 import { loadFixture, type FixtureName } from './fixtures';
 import { createScenario, type Scenario } from './scenario';
+import { createPreviewSyncServices } from './sync/devSyncServices';
 
 /** The query parameters of the preview's URL. */
 export interface PreviewParams extends Partial<Scenario> {
   fixture?: FixtureName;
   premium?: 'true';
+  apiUrl?: string;
 }
 
 declare global {
@@ -30,7 +32,7 @@ function readPreviewParams(): PreviewParams {
 }
 
 async function startPreview(): Promise<void> {
-  const { fixture, premium, ...switches } = readPreviewParams();
+  const { fixture, premium, apiUrl, ...switches } = readPreviewParams();
   // A fixture replaces the data once, so that a reload keeps what was entered since.
   const isNewFixture = fixture !== undefined && fixture !== localStorage.getItem('fixture');
   const scenario = createScenario();
@@ -44,6 +46,7 @@ async function startPreview(): Promise<void> {
   const services = {
     ...createFakeServices(scenario, localStorage, getDatabase),
     fileSharing: new BrowserFileSharing(scenario),
+    sync: createPreviewSyncServices(scenario, apiUrl),
   };
   if (premium === 'true') await makeSubscriber(services);
 

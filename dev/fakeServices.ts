@@ -8,6 +8,7 @@ import { FakeScreenPrivacy } from './FakeScreenPrivacy';
 import { FakeSecureStorage } from './FakeSecureStorage';
 import type { KeyValueStore } from './keyValueStore';
 import type { Scenario } from './scenario';
+import { createFakeSyncServices } from './sync/fakeSyncServices';
 
 export interface FakeServices extends Services {
   billing: FakeBilling;
@@ -29,6 +30,7 @@ export function createFakeServices(
     biometrics: new FakeBiometrics(scenario),
     screenPrivacy: new FakeScreenPrivacy(),
     fileSharing: new FakeFileSharing(scenario),
+    sync: createFakeSyncServices(scenario),
     AdSlot: AdPlaceholder,
   };
 }

@@ -7,6 +7,7 @@ import { getDatabase } from './database';
 import { fileSharing } from './fileSharing';
 import { screenPrivacy } from './screenPrivacy';
 import { secureStorage } from './secureStorage';
+import { createSyncServices } from './sync';
 
 export function createDeviceServices(): Services {
   return {
@@ -16,6 +17,7 @@ export function createDeviceServices(): Services {
     biometrics,
     screenPrivacy,
     fileSharing,
+    sync: createSyncServices(),
     AdSlot: AdPlaceholder,
   };
 }

@@ -7,6 +7,7 @@ import type { Biometrics } from './biometrics';
 import type { FileSharing } from './fileSharing';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStorage } from './secureStorage';
+import type { SyncServices } from './sync';
 
 /** Everything that differs between a phone, the browser preview and a test. An entry point supplies it. */
 export interface Services {
@@ -17,6 +18,8 @@ export interface Services {
   biometrics: Biometrics;
   screenPrivacy: ScreenPrivacy;
   fileSharing: FileSharing;
+  /** Null in a build without a server address or a Google client id. */
+  sync: SyncServices | null;
   /** The banner that free users see on the Dashboard. */
   AdSlot: ComponentType;
 }

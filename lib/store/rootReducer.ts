@@ -5,6 +5,7 @@ import { lockReducer } from './lock/lockSlice';
 import { entitlementReducer } from './premium/entitlementSlice';
 import { recordsReducer } from './records/recordsSlice';
 import { settingsReducer } from './settingsSlice';
+import { syncReducer } from './sync/syncSlice';
 import { toastReducer } from './toastSlice';
 
 export const rootReducer = combineReducers({
@@ -13,5 +14,6 @@ export const rootReducer = combineReducers({
   records: recordsReducer,
   settings: settingsReducer,
   lock: lockReducer,
+  sync: syncReducer,
   toast: toastReducer,
 });

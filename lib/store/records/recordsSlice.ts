@@ -29,6 +29,9 @@ const recordsSlice = createSlice({
     /** Applies changes that the user made on this device, after their commit. */
     recordsChanged: (state, action: PayloadAction<RecordSet>) =>
       mergeRecords(original(state), action.payload),
+    /** Applies changes that a sync brought from another device, after their commit. */
+    recordsPulled: (state, action: PayloadAction<RecordSet>) =>
+      mergeRecords(original(state), action.payload),
   },
   extraReducers: (builder) => builder.addCase(allDataDeleted, () => EMPTY_STATE),
 });
@@ -50,5 +53,5 @@ function mergeLiveRecords<Row extends Profile | Commitment>(records: Row[], chan
     .sort(compareByCreation);
 }
 
-export const { recordsLoaded, recordsChanged } = recordsSlice.actions;
+export const { recordsLoaded, recordsChanged, recordsPulled } = recordsSlice.actions;
 export const recordsReducer = recordsSlice.reducer;
