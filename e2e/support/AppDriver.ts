@@ -83,7 +83,7 @@ export class AppDriver {
     await expect(this.page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
   }
 
-  private async setVisibility(visibilityState: DocumentVisibilityState) {
+  async setVisibility(visibilityState: DocumentVisibilityState) {
     await this.page.evaluate((value) => {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });
       document.dispatchEvent(new Event('visibilitychange'));
