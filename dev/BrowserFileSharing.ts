@@ -1,8 +1,8 @@
+import type { FileType } from '@/lib/services/fileSharing';
 import { Asset } from 'expo-asset';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import type { FileType } from '@/lib/services/fileSharing';
 
 import { FakeFileSharing } from './FakeFileSharing';
 
