@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { InstallmentProgressBar } from '@/components/occurrence/InstallmentProgressBar';
+import { formatOccurrenceAmount } from '@/components/occurrence/occurrenceText';
+import { AmountRow } from '@/components/ui/AmountRow';
+import { AppPressable } from '@/components/ui/AppPressable';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { cardStyles } from '@/components/ui/Card';
+import { colors, tones } from '@/constants/colors';
+import { typeIcons } from '@/constants/icons';
+import { LIST_PADDING, spacing } from '@/constants/layout';
+import { getInstallmentProgress } from '@/lib/planning/installments';
+import type { Plan } from '@/lib/planning/plan';
+import type { Commitment } from '@/lib/planning/records';
+import { isActive } from '@/lib/planning/schedule';
+import { useFormatter } from '@/lib/store/hooks';
+
+import { getCurrentPriceCents } from './commitmentItems';
+import { describeSchedule } from './scheduleText';
+
+interface Props {
+  plan: Plan;
+  commitment: Commitment;
+}
+
+export const CommitmentCard = memo(function CommitmentCard({
+  plan,
+  commitment,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { id, name, type, category } = commitment;
+  const isFinished = !isActive(commitment, plan.currentMonth);
+  const progress = getInstallmentProgress(plan, commitment);
+  const amountCents = getCurrentPriceCents(commitment, plan.currentMonth);
+
+  return (
+    <AppPressable
+      onPress={() => router.navigate({ pathname: '/commitment/[id]', params: { id } })}
+      style={[cardStyles.card, styles.card]}
+    >
+      <AmountRow
+        tile={isFinished ? { ...typeIcons[type], tone: tones.slate } : typeIcons[type]}
+        title={name}
+        amountText={formatOccurrenceAmount(
+          { amountCents, isEstimate: type === 'variable' },
+          formatter,
+        )}
+        isDimmed={isFinished}
+      >
+        <AppText variant="secondary" color={colors.textTertiary}>
+          {`${t(`category.${category}`)} · ${describeSchedule(commitment, plan, formatter, t)}`}
+        </AppText>
+        {plan.readOnlyCommitmentIds.has(id) && (
+          <Badge
+            label={t('occurrence.readOnly')}
+            icon="lock-closed"
+            tone={tones.violet}
+            style={styles.badge}
+          />
+        )}
+      </AmountRow>
+      {progress && (
+        <View style={styles.progress}>
+          <InstallmentProgressBar {...progress} />
+        </View>
+      )}
+    </AppPressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.sm, paddingHorizontal: LIST_PADDING, paddingVertical: 2 },
+  badge: { alignSelf: 'flex-start', marginVertical: spacing.xs },
+  progress: { paddingBottom: 10 },
+});
