@@ -1,8 +1,10 @@
 import { addMonths, type Month } from '@/lib/planning/month';
 import { projectMonth, type MonthProjection } from '@/lib/planning/monthSummary';
-import { listEndingCommitments, type EndingCommitment } from '@/lib/planning/outlook';
+import type { EndingCommitment } from '@/lib/planning/outlook';
 import { isMonthVisible, type Plan } from '@/lib/planning/plan';
 import { getOccurrenceKey, type ProjectedOccurrence } from '@/lib/planning/projection';
+
+import { getExcessCents, groupEndingsByFreedMonth } from './monthMarks';
 
 /** One cell of the Timeline's list. `month` is the section that it belongs to. */
 export type TimelineItem = { month: Month } & (
@@ -27,14 +29,11 @@ export function listMonthItems(
   startMonth: Month,
   minItemCount: number,
 ): TimelineItem[] {
-  const allEndings = listEndingCommitments(plan);
+  const endingsByMonth = groupEndingsByFreedMonth(plan);
   let items: TimelineItem[] = [];
   for (let month = startMonth; items.length < minItemCount; month = addMonths(month, 1)) {
     if (!isMonthVisible(plan, month)) return [...items, { type: 'lockedCard', month }];
-
-    const previousMonth = addMonths(month, -1);
-    const endings = allEndings.filter(({ lastMonth }) => lastMonth === previousMonth);
-    items = items.concat(listSectionItems(projectMonth(plan, month), endings));
+    items = items.concat(listSectionItems(projectMonth(plan, month), endingsByMonth[month]));
   }
   return items;
 }
@@ -53,14 +52,13 @@ export function listOverdueItems(
 
 function listSectionItems(
   projection: MonthProjection,
-  endings: EndingCommitment[],
+  endings: EndingCommitment[] | undefined,
 ): TimelineItem[] {
-  const { month, occurrences, committedCents, incomeCents } = projection;
+  const { month, occurrences } = projection;
+  const excessCents = getExcessCents(projection);
   const items: TimelineItem[] = [{ type: 'header', month, projection }];
-  if (incomeCents !== null && committedCents > incomeCents) {
-    items.push({ type: 'overIncome', month, excessCents: committedCents - incomeCents });
-  }
-  if (endings.length > 0) items.push({ type: 'endings', month, endings });
+  if (excessCents > 0) items.push({ type: 'overIncome', month, excessCents });
+  if (endings) items.push({ type: 'endings', month, endings });
   if (occurrences.length === 0) items.push({ type: 'emptyMonth', month });
   return items.concat(listRowItems(month, occurrences));
 }

@@ -1,6 +1,7 @@
 export const timeline = {
   title: 'Timeline',
   today: 'Today',
+  monthStrip: 'Months',
   goToMonth: 'Go to a month',
   openYearPicker: '{{year}}: go to a month',
   showMonth: 'Show {{month}}',

@@ -3,6 +3,7 @@ import type * as en from '../en';
 export const timeline: typeof en.timeline = {
   title: 'Meses',
   today: 'Hoje',
+  monthStrip: 'Meses',
   goToMonth: 'Ir para um mês',
   openYearPicker: '{{year}}: ir para um mês',
   showMonth: 'Ver {{month}}',
