@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppLockRow } from '@/components/lock/AppLockRow';
 import { DeleteAllDataRow } from '@/components/privacy/DeleteAllDataRow';
+import { ExportRow, ShareSummaryRow } from '@/components/reports/SettingsRows';
 import { CurrencyRow } from '@/components/settings/CurrencyRow';
 import { HolidaysRow } from '@/components/settings/HolidaysRow';
 import { IncomeRow } from '@/components/settings/IncomeRow';
@@ -24,6 +25,10 @@ export default function SettingsScreen(): ReactElement {
           <IncomeRow />
           <CurrencyRow />
           <HolidaysRow />
+        </ListGroup>
+        <ListGroup title={t('settings.sections.premium')}>
+          <ExportRow />
+          <ShareSummaryRow />
         </ListGroup>
         <ListGroup title={t('settings.sections.privacy')}>
           <AppLockRow />
