@@ -3,7 +3,7 @@ import { listPendingInstallments } from './installments';
 import { addMonths } from './month';
 import { applyOverride, applySkip, getOccurrenceRecord } from './occurrenceEdits';
 import type { Plan } from './plan';
-import type { ProjectedOccurrence } from './projection';
+import { projectOccurrence, type ProjectedOccurrence } from './projection';
 import type { Commitment } from './records';
 import { isActive } from './schedule';
 
@@ -16,6 +16,11 @@ export function canEndNow(plan: Plan, commitment: Commitment): boolean {
   if (commitment.type === 'installment' && listPayoffInstallments(plan, commitment).length === 0)
     return false;
   return isActive(commitment, addMonths(plan.currentMonth, 1));
+}
+
+/** True when this month is still pending, so ending must ask whether it stays. */
+export function mayOweCurrentMonth(plan: Plan, commitment: Commitment): boolean {
+  return projectOccurrence(plan, commitment, plan.currentMonth)?.status === 'pending';
 }
 
 /** Returns the installments that a payoff replaces. The payoff is due with the first of them. */

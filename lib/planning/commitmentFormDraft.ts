@@ -1,0 +1,128 @@
+import { changeAmountFromMonth, type CommitmentDraft } from './commitmentEdits';
+import { getCurrentPriceCents, type FormValues } from './commitmentForm';
+import type { FormNumbers } from './commitmentFormSchema';
+import type { CalendarDate } from './date';
+import { getDueDate } from './dueDate';
+import { addMonths, type Month } from './month';
+import type { Plan } from './plan';
+import { projectOccurrence } from './projection';
+import type { Commitment } from './records';
+import {
+  findNextScheduledMonth,
+  getLastMonth,
+  isActive,
+  isRepeating,
+  isScheduledInMonth,
+} from './schedule';
+import { normalizeName, normalizeText } from './text';
+
+export interface FormState {
+  plan: Plan;
+  /** The record under edit: the stored one, or the defaults of a new one, whose amount is 0. */
+  original: Commitment;
+  values: FormValues;
+}
+
+/** Returns `original` with every field of the form applied except its price. */
+export function applyFormValues(
+  { original, values }: FormState,
+  numbers: FormNumbers | null,
+): Commitment {
+  const keptChanges = original.amountChanges.filter(
+    ({ month }) => !values.removedChangeMonths.includes(month),
+  );
+  const installmentCount = numbers?.installmentCount ?? null;
+  return {
+    ...original,
+    name: normalizeName(values.name),
+    note: normalizeText(values.note) || null,
+    type: values.type,
+    category: values.category,
+    dueDay: values.dueDay,
+    startMonth: values.startMonth,
+    endMonth: values.endMonth,
+    installmentCount,
+    firstInstallmentNo: numbers?.firstInstallmentNo ?? null,
+    remainderCents: installmentCount === original.installmentCount ? original.remainderCents : 0,
+    intervalMonths: isRepeating(values) ? values.intervalMonths : 1,
+    amountChanges: keptChanges,
+    reminderLeadDays: values.reminderLeadDays,
+    shiftOnHoliday: values.shiftOnHoliday,
+    isAutoPay: values.isAutoPay,
+  };
+}
+
+/** A changed price applies from `priceMonth` on. */
+export function buildDraft(
+  state: FormState,
+  numbers: FormNumbers,
+  priceMonth = getDefaultPriceMonth(state, numbers),
+): CommitmentDraft {
+  const { plan, original, values } = state;
+  const commitment = applyPrice(applyFormValues(state, numbers), numbers, priceMonth, plan);
+  const unpaidDueDate = values.isCurrentMonthPaid ? null : findAssumedPaidDate(plan, commitment);
+
+  const monthOverrides = { ...numbers.monthOverrides };
+  const payoffMonth = original.type === 'installment' ? original.endMonth : null;
+  // The payoff amount stood for the later installments, so it goes when they come back.
+  if (payoffMonth !== null && values.endMonth === null) monthOverrides[payoffMonth] ??= null;
+
+  return {
+    commitment: { ...commitment, trackingStartDate: unpaidDueDate ?? commitment.trackingStartDate },
+    monthOverrides,
+  };
+}
+
+/** True when the price of a running commitment changed, so the user must say from which month. */
+export function needsPriceMonth(state: FormState, numbers: FormNumbers): boolean {
+  const { currentMonth } = state.plan;
+  const commitment = applyFormValues(state, numbers);
+  const currentPriceCents = getCurrentPriceCents(commitment, currentMonth);
+  if (currentPriceCents === 0 || currentPriceCents === numbers.amountCents) return false;
+
+  const hasOneOccurrence = getLastMonth(commitment) === commitment.startMonth;
+  return (
+    commitment.startMonth <= currentMonth && isActive(commitment, currentMonth) && !hasOneOccurrence
+  );
+}
+
+/** A running commitment's new price starts this month, or next time if this month is paid. */
+export function getDefaultPriceMonth(state: FormState, numbers: FormNumbers): Month {
+  const { plan, original, values } = state;
+  if (!needsPriceMonth(state, numbers)) return values.startMonth;
+
+  const isPaid = projectOccurrence(plan, original, plan.currentMonth)?.status === 'paid';
+  const fromMonth = isPaid ? addMonths(plan.currentMonth, 1) : plan.currentMonth;
+  return findNextScheduledMonth(applyFormValues(state, numbers), fromMonth) ?? plan.currentMonth;
+}
+
+/** Returns this month's due date if it counts as paid only because tracking starts after it. */
+export function findAssumedPaidDate(plan: Plan, commitment: Commitment): CalendarDate | null {
+  const { currentMonth, holidayDates, occurrenceIndex } = plan;
+  const isMarked = Boolean(occurrenceIndex[currentMonth]?.[commitment.id]?.status);
+  if (isMarked || commitment.isAutoPay || !isScheduledInMonth(commitment, currentMonth))
+    return null;
+
+  const dueDate = getDueDate(commitment, currentMonth, holidayDates);
+  return dueDate < commitment.trackingStartDate ? dueDate : null;
+}
+
+function applyPrice(
+  commitment: Commitment,
+  { amountCents, remainderCents }: FormNumbers,
+  priceMonth: Month,
+  { currentMonth }: Plan,
+): Commitment {
+  if (commitment.type === 'oneoff') return { ...commitment, amountCents, amountChanges: [] };
+  if (amountCents === getCurrentPriceCents(commitment, currentMonth)) {
+    return { ...commitment, remainderCents: remainderCents ?? commitment.remainderCents };
+  }
+
+  // The form shows the current price, so a backdated one replaces the changes made since then.
+  const amountChanges = commitment.amountChanges.filter(
+    ({ month }) => month < priceMonth || month > currentMonth,
+  );
+  const repriced = changeAmountFromMonth({ ...commitment, amountChanges }, amountCents, priceMonth);
+  if (priceMonth > commitment.startMonth) return repriced;
+  return { ...repriced, remainderCents: remainderCents ?? 0 };
+}
