@@ -10,7 +10,7 @@ export const sync = {
   downloading: 'Received {{receivedCount, number}} items so far',
   keepUsing: 'You can keep using Folga meanwhile.',
   time: {
-    today: 'Today',
+    today: 'today',
     yesterday: 'yesterday',
   },
   phase: {
@@ -23,7 +23,7 @@ export const sync = {
     synced: 'Up to date',
   },
   failure: {
-    offline: 'No connection. Your changes are safe here and will sync when you’re back online.',
+    offline: 'No connection right now. Everything is safe on this phone.',
     unreachable: 'Couldn’t reach Folga’s server. Check your connection.',
     serverDown: 'Folga’s server is having trouble. Your data is safe on this phone.',
     rateLimited: 'That’s a lot of tries in a row. Wait a while and try again.',
@@ -101,6 +101,7 @@ export const sync = {
     restoreTitle: 'Restore this backup?',
     restoreMessage:
       '{{time}} · {{contents}}\nAll your devices go back to that moment. What you have now is backed up first, so you can undo this.',
+    restoring: 'Restoring…',
     restored: 'Backup restored',
   },
   account: {
@@ -119,6 +120,7 @@ export const sync = {
     deleteMessage:
       'Erases your cloud copy and backups for good. This phone keeps its data.\nThis doesn’t cancel Premium: to stop paying, cancel it in Google Play or the App Store.',
     confirmDelete: 'Delete for good',
+    deleting: 'Deleting account…',
     deleted: 'Account deleted',
   },
 };

@@ -12,7 +12,7 @@ export const sync: typeof en.sync = {
   downloading: '{{receivedCount, number}} itens recebidos até agora',
   keepUsing: 'Pode continuar usando o Folga enquanto isso.',
   time: {
-    today: 'Hoje',
+    today: 'hoje',
     yesterday: 'ontem',
   },
   phase: {
@@ -25,8 +25,7 @@ export const sync: typeof en.sync = {
     synced: 'Tudo em dia',
   },
   failure: {
-    offline:
-      'Sem conexão. Suas alterações estão salvas aqui e serão enviadas quando a internet voltar.',
+    offline: 'Sem conexão agora. Está tudo salvo neste celular.',
     unreachable: 'Não deu para acessar o servidor do Folga. Confira sua conexão.',
     serverDown: 'O servidor do Folga está instável. Seus dados estão seguros neste celular.',
     rateLimited: 'Foram muitas tentativas seguidas. Espere um pouco e tente de novo.',
@@ -104,6 +103,7 @@ export const sync: typeof en.sync = {
     restoreTitle: 'Restaurar este backup?',
     restoreMessage:
       '{{time}} · {{contents}}\nTodos os seus aparelhos voltam para esse momento. Antes, fazemos um backup de como está agora, para você poder desfazer.',
+    restoring: 'Restaurando…',
     restored: 'Backup restaurado',
   },
   account: {
@@ -122,6 +122,7 @@ export const sync: typeof en.sync = {
     deleteMessage:
       'Apaga de vez a cópia na nuvem e os backups. Os dados deste celular ficam.\nIsso não cancela o Premium: para parar de pagar, cancele no Google Play ou na App Store.',
     confirmDelete: 'Excluir de vez',
+    deleting: 'Excluindo a conta…',
     deleted: 'Conta excluída',
   },
 };

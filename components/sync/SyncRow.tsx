@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openPaywall } from '@/components/premium/premiumNavigation';
+import { useServices } from '@/components/shell/AppProviders';
+import { ListRow } from '@/components/ui/ListRow';
+import { tones } from '@/constants/colors';
+import { useAppSelector } from '@/lib/store/hooks';
+import { selectIsPremium } from '@/lib/store/selectors';
+import { selectSyncPhase } from '@/lib/store/sync/syncSelectors';
+
+import { useLastSyncText } from './syncTimeText';
+
+export function SyncRow(): ReactElement {
+  const { t } = useTranslation();
+  const isAvailable = useServices().sync !== null;
+  const isPremium = useAppSelector(selectIsPremium);
+  const phase = useAppSelector(selectSyncPhase);
+  const lastSyncText = useLastSyncText();
+  const isInterrupted = phase !== 'off' && phase !== 'syncing' && phase !== 'synced';
+
+  function openSync(): void {
+    if (phase !== 'off' || !isAvailable) router.navigate('/sync');
+    else if (isPremium) router.navigate('/sign-in');
+    else openPaywall('sync', '/sign-in');
+  }
+
+  if (isInterrupted) {
+    return (
+      <ListRow
+        label={t('sync.title')}
+        description={`${t(`sync.phase.${phase}`)} · ${lastSyncText}`}
+        tile={{ icon: 'cloud-offline', tone: tones.yellow }}
+        onPress={openSync}
+      />
+    );
+  }
+  return (
+    <ListRow
+      label={t('sync.title')}
+      value={phase === 'synced' ? lastSyncText : t(`sync.phase.${phase}`)}
+      tile={{ icon: phase === 'off' ? 'cloud' : 'cloud-done', tone: tones.blue }}
+      onPress={openSync}
+    />
+  );
+}
