@@ -10,6 +10,7 @@ import { CurrencyRow } from '@/components/settings/CurrencyRow';
 import { HolidaysRow } from '@/components/settings/HolidaysRow';
 import { IncomeRow } from '@/components/settings/IncomeRow';
 import { LanguageRow } from '@/components/settings/LanguageRow';
+import { SyncRow } from '@/components/sync/SyncRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -27,6 +28,7 @@ export default function SettingsScreen(): ReactElement {
           <HolidaysRow />
         </ListGroup>
         <ListGroup title={t('settings.sections.premium')}>
+          <SyncRow />
           <ExportRow />
           <ShareSummaryRow />
         </ListGroup>

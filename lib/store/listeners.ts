@@ -1,6 +1,7 @@
 import { i18n } from '@/lib/i18n';
 
 import { selectLanguage } from './selectors';
+import { registerSyncListeners } from './sync/syncListeners';
 import type { StartListening } from './types';
 
 /** Registers every reaction to a change of state, so that no screen has to trigger one. */
@@ -11,4 +12,5 @@ export function registerListeners(startListening: StartListening): void {
       await i18n.changeLanguage(selectLanguage(getState()));
     },
   });
+  registerSyncListeners(startListening);
 }
