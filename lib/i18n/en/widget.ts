@@ -1,3 +1,6 @@
 export const widget = {
-  title: 'Widget',
+  caption: '{{month}} committed',
+  nextDue: 'Next due',
+  emptyMessage: 'Tap to add a bill',
+  errorMessage: 'Tap to open Folga',
 };

@@ -1,5 +1,8 @@
 import type * as en from '../en';
 
 export const widget: typeof en.widget = {
-  title: 'Widget',
+  caption: 'Total de {{month}}',
+  nextDue: 'Próximo vencimento',
+  emptyMessage: 'Toque para começar',
+  errorMessage: 'Toque para abrir o Folga',
 };
