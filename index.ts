@@ -1,5 +1,9 @@
 import { createDeviceServices } from '@/lib/device';
+import { registerWidgetTask } from '@/lib/device/widget';
 
 import { registerApp } from './registerApp';
 
-registerApp(createDeviceServices());
+const services = createDeviceServices();
+
+registerWidgetTask(services);
+registerApp(services);

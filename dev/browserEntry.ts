@@ -6,6 +6,7 @@ import { createFakeServices, makeSubscriber, type FakeServices } from './fakeSer
 import { loadFixture, type FixtureName } from './fixtures';
 import { createScenario, type Scenario } from './scenario';
 import { createPreviewSyncServices } from './sync/devSyncServices';
+import { createWidgetElement } from './widgetPreview';
 
 /** The query parameters of the preview's URL. */
 export interface PreviewParams extends Partial<Scenario> {
@@ -17,7 +18,12 @@ export interface PreviewParams extends Partial<Scenario> {
 declare global {
   interface Window {
     /** Lets Playwright and the browser's console drive the fakes. */
-    folga: { scenario: Scenario; services: FakeServices; saveDatabase: () => Promise<void> };
+    folga: {
+      scenario: Scenario;
+      services: FakeServices;
+      saveDatabase: () => Promise<void>;
+      createWidgetElement: typeof createWidgetElement;
+    };
   }
 }
 
@@ -52,7 +58,7 @@ async function startPreview(): Promise<void> {
 
   // The switches apply last, because one that makes storage fail would also fail this setup.
   Object.assign(scenario, switches);
-  window.folga = { scenario, services, saveDatabase };
+  window.folga = { scenario, services, saveDatabase, createWidgetElement };
   registerApp(services);
 }
 

@@ -4,8 +4,10 @@ import type { Services } from '@/lib/services';
 import { FakeBilling } from './FakeBilling';
 import { FakeBiometrics } from './FakeBiometrics';
 import { FakeFileSharing } from './FakeFileSharing';
+import { FakeScheduler } from './FakeScheduler';
 import { FakeScreenPrivacy } from './FakeScreenPrivacy';
 import { FakeSecureStorage } from './FakeSecureStorage';
+import { FakeWidget } from './FakeWidget';
 import type { KeyValueStore } from './keyValueStore';
 import type { Scenario } from './scenario';
 import { createFakeSyncServices } from './sync/fakeSyncServices';
@@ -15,6 +17,8 @@ export interface FakeServices extends Services {
   fileSharing: FakeFileSharing;
   screenPrivacy: FakeScreenPrivacy;
   biometrics: FakeBiometrics;
+  reminderScheduler: FakeScheduler;
+  widget: FakeWidget;
 }
 
 /** The services of the browser preview and of Jest. */
@@ -31,6 +35,8 @@ export function createFakeServices(
     screenPrivacy: new FakeScreenPrivacy(),
     fileSharing: new FakeFileSharing(scenario),
     sync: createFakeSyncServices(scenario),
+    reminderScheduler: new FakeScheduler(scenario, storage),
+    widget: new FakeWidget(),
     AdSlot: AdPlaceholder,
   };
 }

@@ -1,10 +1,13 @@
 import 'expo-sqlite/localStorage/install';
 
 import { createDeviceServices } from '@/lib/device';
+import { registerWidgetTask } from '@/lib/device/widget';
 import { registerApp } from '@/registerApp';
+import { isRunningInExpoGo } from 'expo';
 
 import { registerDevMenu } from './devMenu';
 import { FakeBilling } from './FakeBilling';
+import { FakeWidget } from './FakeWidget';
 import { createScenario } from './scenario';
 import { createPhoneSyncServices } from './sync/devSyncServices';
 
@@ -14,6 +17,10 @@ const services = {
   billing: new FakeBilling(scenario, localStorage),
   sync: createPhoneSyncServices(scenario),
 };
+
+// Expo Go lacks the widget's native module.
+if (isRunningInExpoGo()) services.widget = new FakeWidget();
+else registerWidgetTask(services);
 
 registerDevMenu(scenario, services);
 registerApp(services);

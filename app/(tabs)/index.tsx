@@ -5,6 +5,7 @@ import { NoCommitments } from '@/components/commitments/NoCommitments';
 import { HeroCard } from '@/components/dashboard/HeroCard';
 import { NextDueSection } from '@/components/dashboard/NextDueSection';
 import { OutlookCard } from '@/components/dashboard/OutlookCard';
+import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { useServices } from '@/components/shell/AppProviders';
 import { useTabPlan } from '@/components/shell/useTabPlan';
 import { IconButton } from '@/components/ui/IconButton';
@@ -41,6 +42,7 @@ export default function DashboardScreen(): ReactElement {
         ) : (
           <>
             <HeroCard projection={projection} />
+            <ReminderBanner />
             <OutlookCard plan={plan} />
             <NextDueSection plan={plan} />
           </>

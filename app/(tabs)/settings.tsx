@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppLockRow } from '@/components/lock/AppLockRow';
 import { DeleteAllDataRow } from '@/components/privacy/DeleteAllDataRow';
+import { RemindersRow } from '@/components/reminders/RemindersRow';
 import { ExportRow, ShareSummaryRow } from '@/components/reports/SettingsRows';
 import { CurrencyRow } from '@/components/settings/CurrencyRow';
 import { HolidaysRow } from '@/components/settings/HolidaysRow';
@@ -25,6 +26,7 @@ export default function SettingsScreen(): ReactElement {
         <ListGroup title={t('settings.sections.planning')}>
           <IncomeRow />
           <CurrencyRow />
+          <RemindersRow />
           <HolidaysRow />
         </ListGroup>
         <ListGroup title={t('settings.sections.premium')}>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { InstallmentProgressBar } from '@/components/occurrence/InstallmentProgressBar';
-import { formatOccurrenceAmount } from '@/components/occurrence/occurrenceText';
 import { AmountRow } from '@/components/ui/AmountRow';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
@@ -13,6 +12,7 @@ import { cardStyles } from '@/components/ui/Card';
 import { colors, tones } from '@/constants/colors';
 import { typeIcons } from '@/constants/icons';
 import { LIST_PADDING, spacing } from '@/constants/layout';
+import { formatOccurrenceAmount } from '@/lib/i18n/formatter';
 import { getInstallmentProgress } from '@/lib/planning/installments';
 import type { Plan } from '@/lib/planning/plan';
 import type { Commitment } from '@/lib/planning/records';

@@ -13,7 +13,7 @@ import { bandGradients, colors, getBandTone, gradients, tones } from '@/constant
 import { bandIcons } from '@/constants/icons';
 import { spacing } from '@/constants/layout';
 import { formatPercent } from '@/lib/i18n/formatter';
-import { BAND_MOODS, type Mood } from '@/lib/mascot/artwork';
+import { getMonthMood } from '@/lib/mascot/artwork';
 import type { Band } from '@/lib/planning/band';
 import type { MonthProjection } from '@/lib/planning/monthSummary';
 
@@ -29,7 +29,7 @@ export function HeroCard({ projection }: { projection: MonthProjection }): React
         <Gauge
           percent={percent ?? 0}
           color={getBandTone(band).fill}
-          mood={getMood(projection)}
+          mood={getMonthMood(projection)}
           width={isCompact ? 116 : 158}
         />
         {percent === null || band === null ? (
@@ -41,11 +41,6 @@ export function HeroCard({ projection }: { projection: MonthProjection }): React
       <HeroMetrics projection={projection} />
     </GradientCard>
   );
-}
-
-function getMood({ band, isFullyPaid }: MonthProjection): Mood {
-  if (isFullyPaid) return 'celebrating';
-  return band ? BAND_MOODS[band] : 'greeting';
 }
 
 function GaugeReading({

@@ -10,13 +10,14 @@ import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/constants/colors';
 import { typeIcons } from '@/constants/icons';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/layout';
+import { formatOccurrenceAmount } from '@/lib/i18n/formatter';
 import { isLastInstallment } from '@/lib/planning/installments';
 import type { ProjectedOccurrence } from '@/lib/planning/projection';
 import { useAppSelector, useFormatter } from '@/lib/store/hooks';
 import { selectToday } from '@/lib/store/selectors';
 
 import { openOccurrence } from './navigation';
-import { describeOccurrence, formatOccurrenceAmount } from './occurrenceText';
+import { describeOccurrence } from './occurrenceText';
 
 interface Props {
   occurrence: ProjectedOccurrence;

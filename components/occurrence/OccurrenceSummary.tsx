@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { colors, tones } from '@/constants/colors';
 import { capitalizeText } from '@/lib/i18n/dateFormatter';
-import type { Formatter } from '@/lib/i18n/formatter';
+import { formatOccurrenceAmount, type Formatter } from '@/lib/i18n/formatter';
 import { countDaysBetween, getLocalDate } from '@/lib/planning/date';
 import { findShift } from '@/lib/planning/dueDate';
 import { getInstallmentProgress } from '@/lib/planning/installments';
@@ -20,7 +20,6 @@ import { getRegularAmountCents } from '@/lib/planning/schedule';
 import { useFormatter, usePlan } from '@/lib/store/hooks';
 
 import { InstallmentProgressBar } from './InstallmentProgressBar';
-import { formatOccurrenceAmount } from './occurrenceText';
 
 const COUNTDOWN_DAYS = 31;
 

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 
 import type { Month } from '@/lib/planning/month';
 
-export function openOccurrence(commitmentId: string, month: Month): void {
+/** With the `pay` action, a pending variable occurrence asks for its paid amount. */
+export function openOccurrence(commitmentId: string, month: Month, action?: 'pay'): void {
   router.navigate({
     pathname: '/occurrence/[commitmentId]/[month]',
-    params: { commitmentId, month },
+    params: { commitmentId, month, action },
   });
 }
 

@@ -6,13 +6,6 @@ import type { ProjectedOccurrence } from '@/lib/planning/projection';
 
 const DUE_SOON_DAYS = 3;
 
-export function formatOccurrenceAmount(
-  { amountCents, isEstimate }: Pick<ProjectedOccurrence, 'amountCents' | 'isEstimate'>,
-  formatter: Formatter,
-): string {
-  return `${isEstimate ? '≈\u00a0' : ''}${formatter.formatMoney(amountCents)}`;
-}
-
 /** Returns the line below a row's name, such as `Jan 12 · 22/24 · Paid`. */
 export function describeOccurrence(
   occurrence: ProjectedOccurrence,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { LockGuard } from '@/components/lock/LockGuard';
+import { ReminderHost } from '@/components/reminders/ReminderHost';
 import { ModalProvider } from '@/components/ui/ModalProvider';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectIsLocked } from '@/lib/store/lock/selectors';
@@ -16,6 +17,7 @@ export function AppShell(): ReactElement {
     <LockGuard>
       <ModalProvider isSuspended={isLocked}>
         <RootStack />
+        <ReminderHost />
       </ModalProvider>
     </LockGuard>
   );

@@ -109,3 +109,9 @@ export const syncState = sqliteTable('sync_state', {
   clockOffsetMs: integer('clock_offset_ms').notNull().default(0),
   lastSyncAt: integer('last_sync_at'),
 });
+
+/** The reminders of the last plan. One whose time has passed has fired, and is never planned again. */
+export const scheduledReminders = sqliteTable('scheduled_reminders', {
+  id: text('id').primaryKey(),
+  triggerAt: integer('trigger_at').notNull(),
+});

@@ -5,9 +5,11 @@ import { unavailableBilling } from './billing';
 import { biometrics } from './biometrics';
 import { getDatabase } from './database';
 import { fileSharing } from './fileSharing';
+import { createReminderScheduler } from './reminderScheduler';
 import { screenPrivacy } from './screenPrivacy';
 import { secureStorage } from './secureStorage';
 import { createSyncServices } from './sync';
+import { widget } from './widget';
 
 export function createDeviceServices(): Services {
   return {
@@ -18,6 +20,8 @@ export function createDeviceServices(): Services {
     screenPrivacy,
     fileSharing,
     sync: createSyncServices(),
+    reminderScheduler: createReminderScheduler(),
+    widget,
     AdSlot: AdPlaceholder,
   };
 }

@@ -1,3 +1,5 @@
+import type { ProjectedOccurrence } from '@/lib/planning/projection';
+
 import { createDateFormatter, type DateFormatter } from './dateFormatter';
 import type { Language } from './language';
 
@@ -41,4 +43,12 @@ export function createFormatter(
 /** `77%`. Anything longer than three digits reads `999%+`, so that it fits a badge. */
 export function formatPercent(percent: number): string {
   return percent > 999 ? '999%+' : `${percent}%`;
+}
+
+/** An estimate reads `≈ R$240.00`. */
+export function formatOccurrenceAmount(
+  { amountCents, isEstimate }: Pick<ProjectedOccurrence, 'amountCents' | 'isEstimate'>,
+  formatter: Formatter,
+): string {
+  return `${isEstimate ? '≈\u00a0' : ''}${formatter.formatMoney(amountCents)}`;
 }

@@ -1,4 +1,5 @@
 import type { Band } from '@/lib/planning/band';
+import type { MonthProjection } from '@/lib/planning/monthSummary';
 
 import { ACCESSORIES, ARMS, BODY, EYEBROWS, EYES, HEAD, MOUTHS, SHADOW } from './parts';
 
@@ -47,6 +48,11 @@ export const BAND_MOODS: Record<Band, Mood> = {
   coral: 'worried',
   red: 'alarmed',
 };
+
+export function getMonthMood({ band, isFullyPaid }: MonthProjection): Mood {
+  if (isFullyPaid) return 'celebrating';
+  return band ? BAND_MOODS[band] : 'greeting';
+}
 
 /** Returns the mascot as an SVG document, for where it is not animated. */
 export function buildMascotSvg(mood: Mood): string {

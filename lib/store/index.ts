@@ -8,9 +8,10 @@ import type { AppDispatch, RootState } from './types';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-export function createAppStore(services: Services): AppStore {
+/** A store without listeners reacts to nothing: it plans no reminders and starts no sync. */
+export function createAppStore(services: Services, { hasListeners = true } = {}): AppStore {
   const listener = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
-  registerListeners(listener.startListening);
+  if (hasListeners) registerListeners(listener.startListening);
 
   return configureStore({
     reducer: rootReducer,

@@ -1,8 +1,10 @@
 import { i18n } from '@/lib/i18n';
 
+import { registerReminderListeners } from './reminders/reminderListeners';
 import { selectLanguage } from './selectors';
 import { registerSyncListeners } from './sync/syncListeners';
 import type { StartListening } from './types';
+import { registerWidgetListeners } from './widget/widgetListeners';
 
 /** Registers every reaction to a change of state, so that no screen has to trigger one. */
 export function registerListeners(startListening: StartListening): void {
@@ -12,5 +14,10 @@ export function registerListeners(startListening: StartListening): void {
       await i18n.changeLanguage(selectLanguage(getState()));
     },
   });
+<<<<<<< HEAD
   registerSyncListeners(startListening);
+=======
+  registerReminderListeners(startListening);
+  registerWidgetListeners(startListening);
+>>>>>>> 8fb1046 (Wire reminders and the widget into the app)
 }

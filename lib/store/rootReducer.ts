@@ -4,6 +4,7 @@ import { lifecycleReducer } from './lifecycleSlice';
 import { lockReducer } from './lock/lockSlice';
 import { entitlementReducer } from './premium/entitlementSlice';
 import { recordsReducer } from './records/recordsSlice';
+import { remindersReducer } from './reminders/remindersSlice';
 import { settingsReducer } from './settingsSlice';
 import { syncReducer } from './sync/syncSlice';
 import { toastReducer } from './toastSlice';
@@ -12,6 +13,7 @@ export const rootReducer = combineReducers({
   entitlement: entitlementReducer,
   lifecycle: lifecycleReducer,
   records: recordsReducer,
+  reminders: remindersReducer,
   settings: settingsReducer,
   lock: lockReducer,
   sync: syncReducer,

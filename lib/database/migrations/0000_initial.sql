@@ -54,6 +54,11 @@ CREATE TABLE `profiles` (
 	`deleted_at` integer
 );
 --> statement-breakpoint
+CREATE TABLE `scheduled_reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`trigger_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`active_profile_id` text,
