@@ -31,16 +31,20 @@ async def upsert_account(session: AsyncSession, identity: Identity, locale: str)
     return accounts.one()
 
 
-async def lock_account(
-    session: AsyncSession, account_id: UUID, *, is_shared: bool = False
+async def get_account(
+    session: AsyncSession, account_id: UUID, *, with_for_update: bool = False
 ) -> Account:
-    """Block other writers of the account's data until the transaction ends."""
     account = await session.get(
-        Account, account_id, with_for_update={"read": is_shared}, populate_existing=True
+        Account, account_id, with_for_update=with_for_update, populate_existing=True
     )
     if account is None:
         raise AccountDeletedError(f"account {account_id} was deleted")
     return account
+
+
+async def lock_account(session: AsyncSession, account_id: UUID) -> Account:
+    """Block other writers of the account's data until the transaction ends."""
+    return await get_account(session, account_id, with_for_update=True)
 
 
 async def delete_account(session: AsyncSession, backup_directory: Path, account_id: UUID) -> None:

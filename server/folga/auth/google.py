@@ -55,6 +55,6 @@ class GoogleIdentityVerifier:
         except (TransportError, json.JSONDecodeError) as error:
             logger.warning("Fetching Google's certificates failed: %s", error)
             raise ServiceUnavailableError("Google's certificates are unavailable") from error
-        except ValueError:
+        except (ValueError, RecursionError):
             # google-auth's message quotes the token, so it is not chained.
             raise UnauthenticatedError("idToken is invalid or expired") from None

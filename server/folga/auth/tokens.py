@@ -11,17 +11,21 @@ ALGORITHM = "HS256"
 
 def encode_session_token(auth_session: AuthSession, secret: SecretStr) -> str:
     claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
-    return jwt.encode(claims, secret.get_secret_value(), algorithm=ALGORITHM)
+    return jwt.encode(claims, _load_key(secret), algorithm=ALGORITHM)
 
 
 def decode_auth_session_id(session_token: str, secret: SecretStr) -> UUID:
     try:
         claims = jwt.decode(
             session_token,
-            secret.get_secret_value(),
+            _load_key(secret),
             algorithms=[ALGORITHM],
             options={"require": ["sid", "exp"]},
         )
     except jwt.InvalidTokenError:
         raise UnauthenticatedError("session token is invalid or expired") from None
     return UUID(claims["sid"])
+
+
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)

@@ -10,13 +10,10 @@ from uuid import UUID
 
 import aiofiles
 import aiofiles.os
-from pydantic import ConfigDict, TypeAdapter
 
-from folga.sync.records import SyncRecord
+from folga.sync.records import SyncRecord, record_list_adapter
 
 OWNER_ONLY_MODE = 0o700
-
-page_adapter = TypeAdapter(list[SyncRecord], config=ConfigDict(hide_input_in_errors=True))
 
 
 def get_backup_path(backup_directory: Path, account_id: UUID, backup_id: UUID) -> Path:
@@ -27,7 +24,7 @@ async def write_backup_file(path: Path, pages: AsyncIterable[list[SyncRecord]]) 
     await aiofiles.os.makedirs(path.parent, mode=OWNER_ONLY_MODE, exist_ok=True)
     async with aiofiles.open(path, "wb") as file:
         async for page in pages:
-            await file.write(page_adapter.dump_json(page) + b"\n")
+            await file.write(record_list_adapter.dump_json(page) + b"\n")
         # The file must be on disk before the row that lists it is committed.
         await file.flush()
         await asyncio.to_thread(os.fsync, file.fileno())
@@ -36,7 +33,7 @@ async def write_backup_file(path: Path, pages: AsyncIterable[list[SyncRecord]]) 
 async def read_backup_file(path: Path) -> AsyncIterator[list[SyncRecord]]:
     async with aiofiles.open(path, "rb") as file:
         async for line in file:
-            yield page_adapter.validate_json(line)
+            yield record_list_adapter.validate_json(line)
 
 
 async def delete_backup_file(path: Path) -> None:

@@ -62,7 +62,7 @@ async def write_backup(
     backup_id = uuid4()
     created_at = get_current_time()
     backup_path = get_backup_path(backup_directory, account.id, backup_id)
-    await write_backup_file(backup_path, iterate_pages(session, account.id, until=account.revision))
+    await write_backup_file(backup_path, iterate_pages(session, account.id))
     # Counting from the file also proves that it can be read back.
     live_contents = await read_live_contents(backup_path)
 

@@ -1,4 +1,5 @@
 import asyncio
+import logging
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select, update
@@ -16,6 +17,8 @@ from folga.errors import (
     PurchaseInvalidError,
     ServiceUnavailableError,
 )
+
+logger = logging.getLogger(__name__)
 
 STORE_TIMEOUT_SECONDS = 10
 
@@ -112,9 +115,10 @@ async def _query_store(
     try:
         async with asyncio.timeout(STORE_TIMEOUT_SECONDS):
             return await verifier.verify_purchase(billing_provider, purchase_token)
-    except TimeoutError:
-        message = f"store did not answer within {STORE_TIMEOUT_SECONDS} s"
-        raise ServiceUnavailableError(message) from None
+    except Exception as error:
+        # Only the type is logged: an HTTP client's message quotes the URL, which holds the token.
+        logger.warning("Purchase verification failed with %s", type(error).__name__)
+        raise ServiceUnavailableError("store is unavailable") from None
 
 
 async def _has_active_purchase(session: AsyncSession, account_id: UUID) -> bool:

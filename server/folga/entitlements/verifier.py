@@ -20,8 +20,8 @@ class PurchaseVerifier(Protocol):
     ) -> VerifiedPurchase | None:
         """Ask the store for the purchase's present state.
 
-        Return None if the token is unknown, refunded or revoked. Raise ServiceUnavailableError
-        if the store gives no answer, so that an outage never ends a subscription.
+        Return None if the token is unknown, refunded or revoked. Raise any exception if the store
+        gives no answer, so that an outage never ends a subscription.
         """
 
 

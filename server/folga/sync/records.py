@@ -60,4 +60,6 @@ SyncRecord = TypeAliasType(
     Annotated[ProfileRecord | CommitmentRecord | OccurrenceRecord, Field(discriminator="type")],
 )
 
-record_adapter = TypeAdapter[SyncRecord](SyncRecord, config=ConfigDict(hide_input_in_errors=True))
+ADAPTER_CONFIG = ConfigDict(hide_input_in_errors=True)
+record_adapter = TypeAdapter[SyncRecord](SyncRecord, config=ADAPTER_CONFIG)
+record_list_adapter = TypeAdapter(list[SyncRecord], config=ADAPTER_CONFIG)

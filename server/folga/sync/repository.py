@@ -1,6 +1,6 @@
 """Reads and writes of an account's records. Push, restore and purge all write through here."""
 
-from collections.abc import AsyncIterator, Collection
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -10,26 +10,26 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from folga.accounts.models import Account
 from folga.clock import get_current_time
 from folga.sync.models import StoredRecord
-from folga.sync.records import RecordKey, SyncRecord, record_adapter
+from folga.sync.records import RecordKey, SyncRecord, record_adapter, record_list_adapter
 from folga.sync.schemas import MAX_BATCH_SIZE
 
-# One statement over arrays: executemany and per-row merges are several times slower.
+# One statement and one JSON parameter for the batch. Array parameters would have psycopg escape
+# every quote of every payload in Python, which takes longer than running the statement.
 UPSERT_RECORDS = text("""
     INSERT INTO sync_records AS stored (
-        account_id, type, id, revision, updated_at, deleted_at, is_purged, payload,
+        account_id, revision, type, id, updated_at, deleted_at, is_purged, payload,
         tombstone_received_at
     )
     SELECT
-        :account_id, type, id, :base_revision + ordinal, updated_at, deleted_at, is_purged, payload,
-        CASE WHEN deleted_at IS NOT NULL AND NOT is_purged THEN CAST(:now AS timestamptz) END
-    FROM unnest(
-        CAST(:types AS text[]),
-        CAST(:ids AS uuid[]),
-        CAST(:updated_ats AS bigint[]),
-        CAST(:deleted_ats AS bigint[]),
-        CAST(:purged_flags AS boolean[]),
-        CAST(:payloads AS jsonb[])
-    ) WITH ORDINALITY AS batch (type, id, updated_at, deleted_at, is_purged, payload, ordinal)
+        :account_id, :base_revision + ordinality,
+        type, id, "updatedAt", "deletedAt", "isPurged", payload,
+        CASE WHEN "deletedAt" IS NOT NULL AND NOT "isPurged" THEN CAST(:now AS timestamptz) END
+    FROM ROWS FROM (
+        jsonb_to_recordset(CAST(:records AS jsonb)) AS (
+            type text, id uuid, "updatedAt" bigint, "deletedAt" bigint, "isPurged" boolean,
+            payload jsonb
+        )
+    ) WITH ORDINALITY
     ON CONFLICT (account_id, type, id) DO UPDATE SET
         revision = excluded.revision,
         updated_at = excluded.updated_at,
@@ -51,26 +51,20 @@ class RecordPage:
 
 
 async def write_records(
-    session: AsyncSession, account: Account, records: Collection[SyncRecord]
+    session: AsyncSession, account: Account, records: list[SyncRecord]
 ) -> set[RecordKey]:
     """Store each of `records` that wins over its stored version, and return the winners' keys.
 
     The keys of `records` must be distinct. The caller must hold the account's lock, which makes
     revisions commit in order, so that a cursor never passes a record that is still uncommitted.
     """
-    payloads = [record.payload.model_dump_json() if record.payload else None for record in records]
     result = await session.execute(
         UPSERT_RECORDS,
         {
             "account_id": account.id,
             "base_revision": account.revision,
             "now": get_current_time(),
-            "types": [record.type for record in records],
-            "ids": [record.id for record in records],
-            "updated_ats": [record.updated_at for record in records],
-            "deleted_ats": [record.deleted_at for record in records],
-            "purged_flags": [record.is_purged for record in records],
-            "payloads": payloads,
+            "records": record_list_adapter.dump_json(records).decode(),
         },
     )
     written_rows = result.all()
@@ -96,37 +90,37 @@ async def read_records(
     return {record.key: record for record in records if record.key in keys}
 
 
-async def read_page(session: AsyncSession, account_id: UUID, since: int, until: int) -> RecordPage:
+async def read_page(
+    session: AsyncSession, account_id: UUID, since: int, until: int | None = None
+) -> RecordPage:
     """Read the first page of the records with `since` < revision <= `until`."""
-    result = await session.scalars(
+    query = (
         select(StoredRecord)
-        .where(
-            StoredRecord.account_id == account_id,
-            StoredRecord.revision > since,
-            StoredRecord.revision <= until,
-        )
+        .where(StoredRecord.account_id == account_id, StoredRecord.revision > since)
         .order_by(StoredRecord.revision)
         .limit(MAX_BATCH_SIZE + 1)
     )
-    rows = result.all()
+    if until is not None:
+        query = query.where(StoredRecord.revision <= until)
+
+    rows = (await session.scalars(query)).all()
     page_rows = rows[:MAX_BATCH_SIZE]
-    has_more = len(rows) > MAX_BATCH_SIZE
     return RecordPage(
         records=[_parse_row(row) for row in page_rows],
-        cursor=page_rows[-1].revision if has_more else until,
-        has_more=has_more,
+        cursor=page_rows[-1].revision if page_rows else since,
+        has_more=len(rows) > MAX_BATCH_SIZE,
     )
 
 
 async def iterate_pages(
-    session: AsyncSession, account_id: UUID, until: int
+    session: AsyncSession, account_id: UUID, until: int | None = None
 ) -> AsyncIterator[list[SyncRecord]]:
     """Yield every record with revision <= `until`, one page in memory at a time."""
-    since = 0
-    while since < until:
-        page = await read_page(session, account_id, since, until)
+    page = await read_page(session, account_id, 0, until)
+    yield page.records
+    while page.has_more:
+        page = await read_page(session, account_id, page.cursor, until)
         yield page.records
-        since = page.cursor
 
 
 def _parse_row(row: StoredRecord) -> SyncRecord:

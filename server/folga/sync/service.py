@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from folga.accounts.models import Account
-from folga.accounts.service import lock_account
+from folga.accounts.service import get_account, lock_account
 from folga.auth.models import AuthSession
 from folga.clock import get_current_time_ms
 from folga.errors import SyncResetRequiredError
@@ -29,13 +29,12 @@ async def pull_records(
     session: AsyncSession, account_id: UUID, since: int, client_epoch: UUID | None
 ) -> PullResponse:
     epoch = await require_current_epoch(session, client_epoch)
-    # The shared lock keeps account.revision and the page consistent with each other.
-    account = await lock_account(session, account_id, is_shared=True)
+    account = await get_account(session, account_id)
     if since > account.revision:
         message = f"since must be at most {account.revision}, received {since}"
         raise SyncResetRequiredError(message, epoch)
 
-    page = await read_page(session, account_id, since, until=account.revision)
+    page = await read_page(session, account_id, since)
     return PullResponse(
         records=page.records,
         cursor=page.cursor,
@@ -58,7 +57,7 @@ async def push_records(
     account = await lock_account(session, auth_session.account_id)
     for key in await _find_keys_over_limit(session, account, list(candidates)):
         del candidates[key]
-    written_keys = await write_records(session, account, candidates.values())
+    written_keys = await write_records(session, account, list(candidates.values()))
     stored_winners = await read_records(session, account.id, candidates.keys() - written_keys)
     if written_keys:
         await notify_change(session, account.id, origin_auth_session_id=auth_session.id)
