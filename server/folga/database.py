@@ -37,7 +37,11 @@ def build_libpq_url(database_url: str) -> str:
 async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
     engine = create_async_engine(
         build_sqlalchemy_url(database_url),
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # A prepared statement is planned for the average account, and stalls on a large one.
+            "prepare_threshold": None,
+        },
         pool_pre_ping=True,
         # Statement parameters hold names, amounts and tokens, and exceptions are logged.
         hide_parameters=True,

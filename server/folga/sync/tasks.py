@@ -14,6 +14,7 @@ from folga.sync.models import StoredRecord
 from folga.sync.notifications import notify_change
 from folga.sync.records import SyncRecord, record_adapter
 from folga.sync.repository import write_records
+from folga.sync.schemas import MAX_BATCH_SIZE
 
 TOMBSTONE_RETENTION = timedelta(days=30)
 
@@ -27,10 +28,13 @@ async def purge_tombstones(context: Context) -> None:
 
 async def _purge_account(session: AsyncSession, account: Account) -> None:
     for is_due in _build_purge_filters():
-        rows = await session.scalars(
-            select(StoredRecord).where(StoredRecord.account_id == account.id, is_due)
+        rows = await session.stream_scalars(
+            select(StoredRecord)
+            .where(StoredRecord.account_id == account.id, is_due)
+            .execution_options(yield_per=MAX_BATCH_SIZE)
         )
-        await write_records(session, account, [_build_marker(row) for row in rows])
+        async for page in rows.partitions():
+            await write_records(session, account, [_build_marker(row) for row in page])
     await notify_change(session, account.id)
 
 

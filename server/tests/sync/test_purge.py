@@ -9,6 +9,7 @@ from tests.support.builders import (
     OTHER_ID,
     PROFILE_ID,
     build_commitment,
+    build_commitments,
     build_occurrence,
     build_profile,
 )
@@ -69,6 +70,15 @@ def test_purging_a_profile_purges_all_its_descendants(device, purge_after_days):
     purge_after_days(30)
 
     assert pull_purged_ids(device) == {PROFILE_ID, COMMITMENT_ID, OCCURRENCE_ID}
+
+
+def test_purge_covers_several_pages(device, purge_after_days):
+    device.push_records(*build_commitments(500))
+    device.push_records(build_commitment(), build_profile(deleted_at=1000))
+
+    purge_after_days(30)
+
+    assert len(pull_purged_ids(device)) == 502
 
 
 def test_child_pushed_after_the_purge_is_purged_by_the_next_run(device, purge_after_days):
