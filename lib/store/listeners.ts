@@ -14,10 +14,7 @@ export function registerListeners(startListening: StartListening): void {
       await i18n.changeLanguage(selectLanguage(getState()));
     },
   });
-<<<<<<< HEAD
   registerSyncListeners(startListening);
-=======
   registerReminderListeners(startListening);
   registerWidgetListeners(startListening);
->>>>>>> 8fb1046 (Wire reminders and the widget into the app)
 }
