@@ -1,4 +1,4 @@
-import { addMonths, type Month } from '@/lib/planning/month';
+import { addMonths, MAX_MONTH, type Month } from '@/lib/planning/month';
 import { projectMonth, type MonthProjection } from '@/lib/planning/monthSummary';
 import type { EndingCommitment } from '@/lib/planning/outlook';
 import { isMonthVisible, type Plan } from '@/lib/planning/plan';
@@ -31,9 +31,10 @@ export function listMonthItems(
 ): TimelineItem[] {
   const endingsByMonth = groupEndingsByFreedMonth(plan);
   let items: TimelineItem[] = [];
-  for (let month = startMonth; items.length < minItemCount; month = addMonths(month, 1)) {
+  for (let month = startMonth; month <= MAX_MONTH; month = addMonths(month, 1)) {
     if (!isMonthVisible(plan, month)) return [...items, { type: 'lockedCard', month }];
     items = items.concat(listSectionItems(projectMonth(plan, month), endingsByMonth[month]));
+    if (items.length >= minItemCount) break;
   }
   return items;
 }
