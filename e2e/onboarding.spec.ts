@@ -8,7 +8,7 @@ test('the three cards lead to the income step', async ({ app }) => {
   await showNextIntroCard(app, 3);
   await app.pressButton('Next');
 
-  await expect(app.getControl('heading', 'How much comes in each month?')).toBeVisible();
+  await expect(app.getControl('heading', 'What’s your monthly income?')).toBeVisible();
 });
 
 test('a swipe shows the next card', async ({ app, page }) => {

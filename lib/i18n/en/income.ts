@@ -1,3 +1,52 @@
 export const income = {
   title: 'Monthly income',
+  takeHomePay: 'Your take-home pay',
+  none: 'No income',
+  optional: 'Optional. You can add it later.',
+  clear: 'Clear',
+  period: {
+    always: 'Applies to every month, past ones too.',
+    from: 'Applies from {{firstMonth}} on.',
+    until: 'Applies until {{lastMonth}}.',
+    between: 'Applies from {{firstMonth}} to {{lastMonth}}.',
+    single: 'Applies only to {{firstMonth}}.',
+  },
+  preview: {
+    committed: 'of your income is committed in {{month}}',
+    noIncome: 'Without an income, Folga shows totals only.',
+  },
+  overrideNotice: '{{month}} doesn’t use the amount above. It has its own: {{amount}}.',
+  editOverride: 'Change it',
+  entriesTitle: 'Income by month',
+  kinds: {
+    base: 'Until {{month}}',
+    change: 'From {{month}}',
+    override: 'In {{month}}',
+  },
+  lockedAmount: 'See it with Premium',
+  addTitle: 'When it changes',
+  add: {
+    override: {
+      label: 'One month is different',
+      description: '13th salary, a bonus, holiday pay',
+      question: 'Which month?',
+    },
+    change: {
+      label: 'From a month on',
+      description: 'A raise or a new job',
+      question: 'From which month?',
+    },
+  },
+  freeLimit: 'The free plan goes up to {{month}}.',
+  unlockMonths: 'Unlock later months',
+  saveEntry: 'Save income',
+  zeroHint: 'Enter 0 if nothing comes in.',
+  remove: {
+    label: 'Remove: {{entry}}',
+    title: 'Remove this income?',
+    message: '{{entry}}, your income will be {{amount}} instead.',
+    messageWithoutIncome: '{{entry}}, you’ll have no income and see totals only.',
+    messageWhenLocked: '{{entry}}, your usual income will apply instead.',
+    action: 'Remove',
+  },
 };

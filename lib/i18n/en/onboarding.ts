@@ -10,12 +10,13 @@ export const onboarding = {
     },
     gauge: {
       title: 'Know what fits before you buy',
-      message: 'I show how much of each month is already committed, and when things start to ease.',
+      message:
+        'I’ll show how much of each month is already committed, and when your budget gets room to breathe.',
     },
     reminders: {
       title: 'No more surprise due dates',
       message:
-        'I’ll remind you before each bill. No account needed: everything stays on your phone.',
+        'Rest easy: I’ll remind you before each bill is due. You need no account, and everything stays on your phone.',
     },
   },
   sample: {
@@ -28,9 +29,8 @@ export const onboarding = {
     private: 'Private',
     offline: 'works offline',
   },
-  incomeTitle: 'How much comes in each month?',
+  incomeTitle: 'What’s your monthly income?',
   incomeMessage: 'With your take-home pay I can show how much of it is already committed.',
-  incomeHint: 'Optional. You can add it later.',
   privacyNote: 'Stays on this phone. No account needed.',
   start: 'Start planning',
 };

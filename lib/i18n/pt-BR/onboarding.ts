@@ -32,7 +32,6 @@ export const onboarding: typeof en.onboarding = {
   },
   incomeTitle: 'Quanto entra por mês?',
   incomeMessage: 'Com a sua renda líquida eu mostro quanto dela já está comprometido.',
-  incomeHint: 'Opcional. Dá para informar depois.',
   privacyNote: 'Fica neste celular. Sem cadastro.',
   start: 'Começar a planejar',
 };

@@ -1,0 +1,57 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardGuard } from '@/components/editor/DiscardGuard';
+import { IncomeByMonth } from '@/components/income/IncomeByMonth';
+import { RegularIncomeCard } from '@/components/income/RegularIncomeCard';
+import { useIncomeField } from '@/components/income/useIncomeField';
+import { Button } from '@/components/ui/Button';
+import { playHaptic } from '@/components/ui/haptics';
+import { closeScreen } from '@/components/ui/navigation';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { getRegularIncomeCents, setRegularIncome } from '@/lib/planning/income';
+import { useAppDispatch, usePlan } from '@/lib/store/hooks';
+import { saveProfile } from '@/lib/store/records/profileThunks';
+
+export default function IncomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { profile, currentMonth } = usePlan();
+  const field = useIncomeField(getRegularIncomeCents(profile, currentMonth));
+  const [isFinished, setIsFinished] = useState(false);
+
+  // Closing waits for a render, so that `DiscardGuard` is already inactive.
+  useEffect(() => {
+    if (isFinished) closeScreen();
+  }, [isFinished]);
+
+  function saveTypedIncome(): boolean {
+    if (field.isDirty) {
+      const amountCents = field.validateAmount();
+      if (amountCents === null) return false;
+      if (!dispatch(saveProfile(setRegularIncome(profile, currentMonth, amountCents))))
+        return false;
+    }
+    field.resetAmount();
+    return true;
+  }
+
+  function submitIncome(): void {
+    if (!saveTypedIncome()) return;
+    playHaptic('success');
+    setIsFinished(true);
+  }
+
+  return (
+    <>
+      <StackScreen
+        title={t('income.title')}
+        footer={<Button label={t('common.save')} onPress={submitIncome} />}
+      >
+        <RegularIncomeCard field={field} onSubmit={submitIncome} />
+        <IncomeByMonth onBeforeEdit={saveTypedIncome} />
+      </StackScreen>
+      <DiscardGuard isActive={field.isDirty} />
+    </>
+  );
+}
