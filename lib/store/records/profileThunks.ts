@@ -40,9 +40,13 @@ export function switchProfile(profileId: string): AppThunk<boolean> {
     selectIsPremium(getState()) && dispatch(updateSettings({ activeProfileId: profileId }));
 }
 
-/** Refuses the last profile. Commitments need no tombstones: they show only while their profile is live. */
+/**
+ * Refuses the last profile, and any after a lapse, when deleting would be a way to switch.
+ * Commitments need no tombstones: they show only while their profile is live.
+ */
 export function deleteProfile(profile: Profile): AppThunk<boolean> {
   return (dispatch, getState) =>
+    selectIsPremium(getState()) &&
     selectProfiles(getState()).length > 1 &&
     dispatch(saveProfile({ ...profile, deletedAt: Date.now() }));
 }
