@@ -8,6 +8,8 @@ import {
   type EntitlementStatus,
 } from '@/lib/planning/entitlement';
 
+import { allDataDeleted } from '../privacy/actions';
+
 /** `status` and `isActive` date from when `cached` was last compared with the clock. */
 interface EntitlementState {
   /** The store's latest answer. */
@@ -35,6 +37,7 @@ const entitlementSlice = createSlice({
       isActive: isEntitlementActive(cached, nowMs),
     }),
   },
+  extraReducers: (builder) => builder.addCase(allDataDeleted, () => initialState),
 });
 
 export const { entitlementEvaluated } = entitlementSlice.actions;
