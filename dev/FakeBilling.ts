@@ -11,7 +11,6 @@ import type { KeyValueStore } from './keyValueStore';
 import { waitForever, type Scenario } from './scenario';
 
 const STORAGE_KEY = 'billing.purchase';
-const PURCHASE_TIMEOUT_MS = 15_000;
 const YEARLY_PRODUCT_ID = 'folga_premium_yearly';
 const PLANS: SubscriptionPlan[] = [
   { productId: YEARLY_PRODUCT_ID, period: 'yearly', priceCents: 7900, currency: 'BRL' },
@@ -45,8 +44,7 @@ export class FakeBilling implements BillingService {
     await this.connectToStore();
     const outcome = this.scenario.purchase;
     if (outcome === 'cancel') return { status: 'cancelled' };
-    if (outcome === 'timeout')
-      await new Promise((resolve) => setTimeout(resolve, PURCHASE_TIMEOUT_MS));
+    if (outcome === 'timeout') await waitForever();
     if (outcome !== 'succeed') throw new Error(`scenario.purchase is "${outcome}"`);
 
     this.scenario.subscription = 'current';

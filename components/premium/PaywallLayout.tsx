@@ -36,11 +36,12 @@ export function PaywallLayout({
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <LinearGradient
         colors={gradients.premium}
+        locations={[0.1, 0.5]}
         start={{ x: 0.3, y: 0 }}
-        end={{ x: 0.55, y: 0.5 }}
+        end={{ x: 0.45, y: 1 }}
         style={styles.backdrop}
       >
-        <LinearGradient colors={gradients.fadeOut} locations={[0.4, 1]} style={styles.screen} />
+        <LinearGradient colors={gradients.fadeOut} locations={[0.5, 1]} style={styles.screen} />
       </LinearGradient>
       <ScrollView contentContainerStyle={styles.content}>
         <View>

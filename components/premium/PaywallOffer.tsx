@@ -82,8 +82,8 @@ export function PaywallOffer({ reason }: { reason?: PaywallReason }): ReactEleme
       }
       footer={
         <>
-          {renderPrimaryButton()}
           <RenewalTerms />
+          {renderPrimaryButton()}
         </>
       }
     >

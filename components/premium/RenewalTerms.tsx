@@ -34,6 +34,6 @@ export function RenewalTerms(): ReactElement {
 
 const styles = StyleSheet.create({
   // The links' touch targets already pad the bottom edge.
-  container: { marginTop: spacing.xs, marginBottom: -spacing.md },
+  container: { marginBottom: -spacing.sm },
   links: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
 });

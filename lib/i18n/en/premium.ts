@@ -13,7 +13,7 @@ export const premium = {
   },
   benefits: {
     unlimited: 'Unlimited commitments and months',
-    sync: 'Backup and sync across your devices',
+    sync: 'Backup and sync across devices',
     profiles: 'Profiles for you and your family',
     reports: 'PDF, CSV and shareable summaries',
     noAds: 'No ads',

@@ -36,7 +36,7 @@ export const premium: typeof en.premium = {
     monthly: 'Assinar por {{price}} ao mês',
     waiting: 'Aguardando a loja…',
   },
-  renewal: 'Renovação automática. Cancele na loja quando quiser.',
+  renewal: 'Renova automaticamente. Cancele quando quiser na loja de apps.',
   terms: 'Termos',
   privacy: 'Privacidade',
   purchase: {
