@@ -5,9 +5,12 @@ import { NoCommitments } from '@/components/commitments/NoCommitments';
 import { HeroCard } from '@/components/dashboard/HeroCard';
 import { NextDueSection } from '@/components/dashboard/NextDueSection';
 import { OutlookCard } from '@/components/dashboard/OutlookCard';
+import { openPaywall } from '@/components/premium/premiumNavigation';
+import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { useServices } from '@/components/shell/AppProviders';
 import { useTabPlan } from '@/components/shell/useTabPlan';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen, TabScrollView } from '@/components/ui/TabScreen';
 import { capitalizeText } from '@/lib/i18n/dateFormatter';
@@ -29,11 +32,14 @@ export default function DashboardScreen(): ReactElement {
       overline={capitalizeText(formatWeekdayDate(plan.today))}
       title={t('dashboard.title', { month: formatMonthName(plan.currentMonth) })}
       accessory={
-        <IconButton
-          icon={areAmountsHidden ? 'eye-off-outline' : 'eye-outline'}
-          label={t(areAmountsHidden ? 'dashboard.showAmounts' : 'dashboard.hideAmounts')}
-          onPress={() => dispatch(updateSettings({ areAmountsHidden: !areAmountsHidden }))}
-        />
+        <>
+          <IconButton
+            icon={areAmountsHidden ? 'eye-off-outline' : 'eye-outline'}
+            label={t(areAmountsHidden ? 'dashboard.showAmounts' : 'dashboard.hideAmounts')}
+            onPress={() => dispatch(updateSettings({ areAmountsHidden: !areAmountsHidden }))}
+          />
+          <ProfileSwitcher />
+        </>
       }
     >
       <TabScrollView>
@@ -47,7 +53,16 @@ export default function DashboardScreen(): ReactElement {
             <NextDueSection plan={plan} />
           </>
         )}
-        {!plan.isPremium && <AdSlot />}
+        {!plan.isPremium && (
+          <>
+            <AdSlot />
+            <Button
+              label={t('dashboard.removeAds')}
+              variant="link"
+              onPress={() => openPaywall('ads')}
+            />
+          </>
+        )}
       </TabScrollView>
     </TabScreen>
   );

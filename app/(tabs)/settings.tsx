@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppLockRow } from '@/components/lock/AppLockRow';
+import { PremiumCard } from '@/components/premium/PremiumCard';
+import { RestorePurchasesRow } from '@/components/premium/RestorePurchasesRow';
 import { DeleteAllDataRow } from '@/components/privacy/DeleteAllDataRow';
+import { ProfilesRow } from '@/components/profiles/ProfilesRow';
 import { RemindersRow } from '@/components/reminders/RemindersRow';
 import { ExportRow, ShareSummaryRow } from '@/components/reports/SettingsRows';
 import { CurrencyRow } from '@/components/settings/CurrencyRow';
@@ -23,6 +26,7 @@ export default function SettingsScreen(): ReactElement {
   return (
     <TabScreen title={t('tabs.settings')}>
       <TabScrollView>
+        <PremiumCard />
         <ListGroup title={t('settings.sections.planning')}>
           <IncomeRow />
           <CurrencyRow />
@@ -30,9 +34,11 @@ export default function SettingsScreen(): ReactElement {
           <HolidaysRow />
         </ListGroup>
         <ListGroup title={t('settings.sections.premium')}>
+          <ProfilesRow />
           <SyncRow />
           <ExportRow />
           <ShareSummaryRow />
+          <RestorePurchasesRow />
         </ListGroup>
         <ListGroup title={t('settings.sections.privacy')}>
           <AppLockRow />

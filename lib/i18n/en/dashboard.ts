@@ -24,5 +24,6 @@ export const dashboard = {
   seeTimeline: 'See timeline',
   nothingDueTitle: 'Nothing due',
   nothingDueMessage: 'No payment is waiting for you. Enjoy the breathing room.',
+  removeAds: 'Remove ads',
   advertisement: 'Advertisement',
 };

@@ -26,5 +26,6 @@ export const dashboard: typeof en.dashboard = {
   seeTimeline: 'Ver todos',
   nothingDueTitle: 'Nada a vencer',
   nothingDueMessage: 'Nenhuma conta esperando por você. Aproveite a folga.',
+  removeAds: 'Remover anúncios',
   advertisement: 'Publicidade',
 };
