@@ -9,7 +9,7 @@ const SAFE_AREA_INSETS = { notched: { top: 47, bottom: 34 }, plain: { top: 24, b
 /** Opens the app, runs `prepareScreen`, saves screenshots/<width>-<language>/<name>.png and checks it with axe. */
 export function captureScreen(
   name: string,
-  options: OpenOptions,
+  { ignoredRules = [], ...options }: OpenOptions & { ignoredRules?: string[] },
   prepareScreen?: (app: AppDriver) => Promise<unknown>,
 ) {
   test(name, async ({ app, page, viewport, locale }) => {
@@ -29,6 +29,7 @@ export function captureScreen(
       .analyze();
     const seriousViolations = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .filter(({ id }) => !ignoredRules.includes(id))
       .flatMap(({ id, nodes }) =>
         nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
       );
