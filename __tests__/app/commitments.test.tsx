@@ -1,5 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { View } from 'react-native';
 
+import { FlashListCell } from '@/components/ui/FlashListCell';
 import { buildCommitment, getSampleId } from '@/dev/fixtures/builders';
 
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
@@ -94,6 +96,16 @@ describe('Commitments filters', () => {
     await pressControl('button', 'Show all commitments');
 
     expect(queryCards()).toHaveLength(9);
+  });
+
+  it('ignores a late layout event of a card that the search removed', async () => {
+    await renderApp('/commitments', { fixture: 'household' });
+    const lastCell = screen.UNSAFE_getAllByType(FlashListCell)[8];
+    const { onLayout } = lastCell.findByType(View).props;
+
+    await typeQuery('rent');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })).not.toThrow();
   });
 
   it('clears the search from its field', async () => {

@@ -7,6 +7,7 @@ import { openPaywall } from '@/components/premium/premiumNavigation';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FlashListCell } from '@/components/ui/FlashListCell';
 import { MascotMessage } from '@/components/ui/MascotMessage';
 import { useTabBarInset } from '@/components/ui/useTabBarInset';
 import { colors, tones } from '@/constants/colors';
@@ -55,6 +56,7 @@ export function CommitmentList({ plan }: { plan: Plan }): ReactElement {
       <FlashList
         ref={listRef}
         data={items}
+        CellRendererComponent={FlashListCell}
         keyExtractor={(item) => (item === 'finishedHeader' ? item : item.id)}
         getItemType={(item) => (item === 'finishedHeader' ? item : 'card')}
         renderItem={({ item }) =>
@@ -113,7 +115,7 @@ function NoResults({ onClearFilters }: { onClearFilters: () => void }): ReactEle
   return (
     <MascotMessage
       mood="neutral"
-      mascotSize={120}
+      mascotSize={132}
       title={t('commitments.noResultsTitle')}
       message={t('commitments.noResultsMessage')}
     >

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { OccurrenceRow } from '@/components/occurrence/OccurrenceRow';
 import { usePaidToggle } from '@/components/occurrence/usePaidToggle';
 import { Button } from '@/components/ui/Button';
+import { FlashListCell } from '@/components/ui/FlashListCell';
 import { useTabBarInset } from '@/components/ui/useTabBarInset';
 import { spacing } from '@/constants/layout';
 import type { Month } from '@/lib/planning/month';
@@ -92,6 +93,7 @@ export const TimelineList = memo(function TimelineList({
       <FlashList
         testID="timeline-list"
         data={items}
+        CellRendererComponent={FlashListCell}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={({ type }) => type}
@@ -124,5 +126,6 @@ export const TimelineList = memo(function TimelineList({
 });
 
 const styles = StyleSheet.create({
+  // With no height above it, the first header would be pinned before any scroll.
   listHeader: { minHeight: spacing.xs },
 });
