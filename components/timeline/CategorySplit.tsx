@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   rowTexts: { flex: 1, marginLeft: spacing.md, marginRight: spacing.xs },
-  share: { minWidth: 36, textAlign: 'right' },
+  share: { minWidth: 40, textAlign: 'right' },
 });

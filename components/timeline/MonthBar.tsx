@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { colors, getBandTone, tones } from '@/constants/colors';
-import { bandIcons, type TonedIcon } from '@/constants/icons';
+import { bandIcons } from '@/constants/icons';
 import { radius, spacing } from '@/constants/layout';
 import { capitalizeText } from '@/lib/i18n/dateFormatter';
 import { formatPercent } from '@/lib/i18n/formatter';
@@ -22,7 +22,6 @@ import { getExcessCents } from './monthMarks';
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 50;
 const COMPACT_MAX_BAR_HEIGHT = 34;
-const MARK_SIZE = 16;
 
 interface Props {
   month: Month;
@@ -50,18 +49,19 @@ export const MonthBar = memo(function MonthBar({
   const { formatMoney, formatMonth, formatShortMonthName } = useFormatter();
   const currentMonth = useAppSelector(selectCurrentMonth);
   const plotHeight = useIsCompact() ? COMPACT_MAX_BAR_HEIGHT : MAX_BAR_HEIGHT;
-
-  const percentText = summary && summary.percent !== null ? formatPercent(summary.percent) : null;
-  const figure = summary
-    ? (percentText ?? formatMoney(summary.committedCents))
-    : t('timeline.locked.label');
   const startsAnotherYear = getMonthNumber(month) === 1 && getYear(month) !== getYear(currentMonth);
+
+  function describeFigure(): string {
+    if (!summary) return t('timeline.locked.label');
+    if (summary.percent === null) return formatMoney(summary.committedCents);
+    return formatPercent(summary.percent);
+  }
 
   return (
     <AppPressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${formatMonth(month)}: ${figure}`}
+      aria-label={`${formatMonth(month)}: ${describeFigure()}`}
       haptic="selection"
       onPress={() => onSelect(month)}
       style={[styles.column, { width }, isSelected && styles.selected]}
@@ -78,13 +78,10 @@ export const MonthBar = memo(function MonthBar({
             <Icon name="lock-closed" size={12} color={tones.violet.text} />
           </View>
         )}
-        <AppText variant="caption" color={getBandTone(summary?.band ?? null).text}>
-          {percentText}
-        </AppText>
       </View>
       <AppText variant="caption" color={isSelected ? colors.text : colors.textTertiary}>
         {capitalizeText(formatShortMonthName(month))}
-        {startsAnotherYear && `’${month.slice(2, 4)}`}
+        {startsAnotherYear && `’${String(getYear(month)).slice(-2)}`}
       </AppText>
     </AppPressable>
   );
@@ -100,31 +97,31 @@ function arePropsEqual(
 
 interface BarProps {
   summary: MonthSummary;
+  /** The total that fills the bar. */
   scaleCents: number;
   hasEndings: boolean;
 }
 
 function Bar({ summary, scaleCents, hasEndings }: BarProps): ReactElement {
-  const heightPercent = Math.min((summary.committedCents * 100) / scaleCents, 100);
-  const isOverIncome = getExcessCents(summary) > 0;
+  const { committedCents, percent, band } = summary;
+  const tone = getBandTone(band);
+  const heightPercent = Math.min((committedCents * 100) / scaleCents, 100);
   return (
-    <View
-      style={[
-        styles.bar,
-        { height: `${heightPercent}%`, backgroundColor: getBandTone(summary.band).fill },
-      ]}
-    >
-      {isOverIncome && <Mark icon={bandIcons.red} tone={tones.red} />}
-      {!isOverIncome && hasEndings && <Mark icon="trending-down" tone={tones.green} />}
-    </View>
-  );
-}
-
-function Mark({ icon, tone }: TonedIcon): ReactElement {
-  return (
-    <View style={styles.mark}>
-      <Icon name={icon} size={11} color={tone.text} />
-    </View>
+    <>
+      <View style={styles.figure}>
+        {hasEndings && <Icon name="caret-down" size={10} color={tones.green.text} />}
+        {percent !== null && (
+          <AppText variant="caption" color={tone.text}>
+            {formatPercent(percent)}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.bar, { height: `${heightPercent}%`, backgroundColor: tone.fill }]}>
+        {getExcessCents(summary) > 0 && (
+          <Icon name={bandIcons.red} size={14} color={colors.textInverse} />
+        )}
+      </View>
+    </>
   );
 }
 
@@ -138,7 +135,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   selected: { backgroundColor: colors.inset },
-  plot: { flexDirection: 'column-reverse', alignItems: 'center' },
+  plot: { alignItems: 'center', justifyContent: 'flex-end' },
+  figure: { flexDirection: 'row', alignItems: 'center' },
   bar: {
     width: 30,
     minHeight: MIN_BAR_HEIGHT,
@@ -147,12 +145,4 @@ const styles = StyleSheet.create({
     borderRadius: 9,
   },
   lockedBar: { height: 24, backgroundColor: tones.violet.tint },
-  mark: {
-    width: MARK_SIZE,
-    height: MARK_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.surface,
-  },
 });

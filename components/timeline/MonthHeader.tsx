@@ -34,7 +34,7 @@ export function MonthHeader({ projection, isStickyCopy }: Props): ReactElement {
   }
 
   return (
-    <View aria-hidden={isStickyCopy} style={styles.container}>
+    <View aria-hidden={isStickyCopy} style={isStickyCopy && styles.stickyCopy}>
       <AppPressable
         tabIndex={isStickyCopy ? -1 : 0}
         onPress={() => router.navigate({ pathname: '/month/[month]', params: { month } })}
@@ -67,7 +67,11 @@ export function MonthHeader({ projection, isStickyCopy }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { backgroundColor: colors.background },
+  stickyCopy: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+  },
   header: { gap: 6, paddingHorizontal: GUTTER + 2, paddingVertical: 10 },
   line: {
     flexDirection: 'row',

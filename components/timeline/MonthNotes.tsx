@@ -25,7 +25,7 @@ export function EndingsNote({ endings }: { endings: EndingCommitment[] }): React
   const freedCents = endings.reduce((totalCents, ending) => totalCents + ending.freedCents, 0);
   return (
     <Note
-      icon="trending-down"
+      icon="caret-down-circle"
       tone={tones.green}
       title={t('timeline.freed', { amount: formatMoney(freedCents) })}
       message={t(otherEndings.length === 0 ? 'timeline.oneEnding' : 'timeline.severalEndings', {

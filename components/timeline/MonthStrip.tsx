@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -51,7 +51,7 @@ export function MonthStrip({ plan, firstMonth, value, onChange }: Props): ReactE
   const [initialIndex] = useState(selectedIndex);
   const scrollOffsetRef = useRef(initialIndex * barWidth);
 
-  useEffect(() => {
+  const revealSelectedMonth = useCallback(() => {
     const offset = selectedIndex * barWidth;
     const distance = offset - scrollOffsetRef.current;
     const isInView = distance >= 0 && distance + barWidth <= viewportWidth;
@@ -60,6 +60,7 @@ export function MonthStrip({ plan, firstMonth, value, onChange }: Props): ReactE
     const isNear = Math.abs(distance) < 2 * viewportWidth;
     listRef.current?.scrollToOffset({ offset, animated: isNear && !isMotionReduced });
   }, [selectedIndex, barWidth, viewportWidth, isMotionReduced]);
+  useEffect(revealSelectedMonth, [revealSelectedMonth]);
 
   return (
     <Card role="radiogroup" aria-label={t('timeline.monthStrip')} style={styles.card}>
@@ -73,6 +74,8 @@ export function MonthStrip({ plan, firstMonth, value, onChange }: Props): ReactE
         initialScrollIndex={initialIndex}
         initialNumToRender={Math.ceil(viewportWidth / barWidth)}
         windowSize={2}
+        // A native scroll stops at the old end until the months that a jump adds are laid out.
+        onContentSizeChange={revealSelectedMonth}
         onScroll={({ nativeEvent }) => {
           scrollOffsetRef.current = nativeEvent.contentOffset.x;
         }}

@@ -25,7 +25,7 @@ export const timeline = {
     ofIncome: '{{percent}} of income',
     emptyTitle: 'A clear month',
     income: 'Income in {{month}}',
-    installmentDebt: 'Installments left',
-    installmentDebtHint: 'All that you still owe on them today',
+    installmentDebt: 'Owed on installments',
+    installmentDebtHint: 'Every unpaid one, as of today',
   },
 };
