@@ -81,14 +81,14 @@ async function runSyncLoop(listenerApi: ListenerApi): Promise<void> {
       await delay(SYNC_DELAY_MS);
       await pause(dispatch(runSync(signal)));
 
-      const { session, failure, isRequested } = getState().sync;
+      const { session, failure } = getState().sync;
       if (session && !failure) socket.connect(session.sessionToken);
       else socket.disconnect();
 
       const shouldRetry = failure !== null && !isSubscriptionFailure(failure);
       failureCount = shouldRetry ? failureCount + 1 : 0;
       const timeoutMs = shouldRetry ? getRetryDelayMs(failureCount) : undefined;
-      if (!isRequested) await condition((_, state) => state.sync.isRequested, timeoutMs);
+      if (!getState().sync.isRequested) await condition((_, state) => state.sync.isRequested, timeoutMs);
     }
   } finally {
     socket.disconnect();
