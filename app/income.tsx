@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardGuard } from '@/components/editor/DiscardGuard';
 import { IncomeByMonth } from '@/components/income/IncomeByMonth';
 import { RegularIncomeCard } from '@/components/income/RegularIncomeCard';
 import { useIncomeField } from '@/components/income/useIncomeField';
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { playHaptic } from '@/components/ui/haptics';
 import { closeScreen } from '@/components/ui/navigation';
 import { StackScreen } from '@/components/ui/StackScreen';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
@@ -7,6 +7,7 @@ import { AmountInput } from '@/components/ui/AmountInput';
 import { AppText } from '@/components/ui/AppText';
 import { cardStyles } from '@/components/ui/Card';
 import { fieldStyles } from '@/components/ui/Field';
+import { ModalContext } from '@/components/ui/ModalProvider';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
@@ -24,18 +25,14 @@ export function AmountCard(): ReactElement {
   const form = useEditorForm();
   const { values, isNew, isReadOnly, updateValues } = form;
   const { viewRef, inputRef } = useErrorTarget('amount');
+  const { isSuspended } = use(ModalContext);
   const error = form.getError('amount');
   const isInstallment = values.type === 'installment';
 
   return (
     <View
       ref={viewRef}
-      style={[
-        cardStyles.card,
-        styles.card,
-        isReadOnly && fieldStyles.disabled,
-        Boolean(error) && fieldStyles.invalid,
-      ]}
+      style={[cardStyles.card, styles.card, Boolean(error) && fieldStyles.invalid]}
     >
       {isInstallment && !isReadOnly ? (
         <View style={styles.priceMode}>
@@ -62,7 +59,8 @@ export function AmountCard(): ReactElement {
           value={values.amount}
           onChangeText={(amount) => updateValues({ amount })}
           error={error}
-          autoFocus={isNew}
+          // Under the lock, the keyboard would open over the lock screen.
+          autoFocus={isNew && !isSuspended}
           readOnly={isReadOnly}
           enterKeyHint="next"
           submitBehavior="submit"
@@ -75,6 +73,6 @@ export function AmountCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
+  card: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   priceMode: { alignSelf: 'center', maxWidth: '100%' },
 });

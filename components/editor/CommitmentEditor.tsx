@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { StackHeader } from '@/components/ui/StackScreen';
 import { needsPriceMonth } from '@/lib/planning/commitmentFormDraft';
@@ -9,7 +10,6 @@ import { canEndNow } from '@/lib/planning/ending';
 import type { Commitment } from '@/lib/planning/records';
 
 import { DeleteDialog } from './DeleteDialog';
-import { DiscardGuard } from './DiscardGuard';
 import { EditorContext, type EditorForm } from './EditorContext';
 import { EditorFields } from './EditorFields';
 import { EditorLayout } from './EditorLayout';
@@ -89,7 +89,7 @@ export function CommitmentEditor({ commitment, isNew }: Props): ReactElement {
         <EndNowPrompt
           isVisible={prompt === 'end'}
           onClose={closePrompt}
-          onEnd={session.endOriginal}
+          onEnd={(ending) => session.endOriginal(ending, isDirty)}
         />
       )}
       {!isNew && (

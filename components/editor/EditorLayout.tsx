@@ -33,10 +33,13 @@ export function EditorLayout({ header, footer, children }: Props): ReactElement 
   const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
 
   const scrollToView = useCallback((view: View) => {
-    if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_, top) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.md) }),
-    );
+    // Waits a frame for a section that has just expanded: a scroll stops at the current content height.
+    requestAnimationFrame(() => {
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_, top) =>
+        scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.sm) }),
+      );
+    });
   }, []);
 
   return (
@@ -70,7 +73,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { gap: spacing.md, paddingHorizontal: GUTTER, paddingTop: 2 },
   footer: {
-    gap: spacing.md,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,

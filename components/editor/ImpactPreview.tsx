@@ -16,11 +16,10 @@ import { useEditorForm } from './EditorContext';
 import { describeImpact, describeMissingImpact } from './impactText';
 import { ImpactColumn, ImpactRow } from './MonthImpact';
 
-const MASCOT_SIZE = 76;
-const LINE_HEIGHT = 24;
+const MASCOT_SIZE = 68;
 
 /** "Can I afford it?": the months that the form changes, before and after. */
-export function ImpactPreview(): ReactElement {
+export function ImpactPreview(): ReactElement | null {
   const { t } = useTranslation();
   const { formatRelativeMonth } = useFormatter();
   const form = useEditorForm();
@@ -30,18 +29,15 @@ export function ImpactPreview(): ReactElement {
   const mainImpact = preview?.firstWorseMonth ?? preview?.months.at(0);
 
   if (!preview || !mainImpact) {
-    const message = (
-      <AppText
-        variant="secondary"
-        color={colors.textSecondary}
-        numberOfLines={isKeyboardVisible ? 1 : undefined}
-        style={styles.shrinking}
-      >
-        {describeMissingImpact(t, form)}
-      </AppText>
+    const message = describeMissingImpact(t, form);
+    if (message === null || isKeyboardVisible) return null;
+    return (
+      <MascotPanel mood="greeting">
+        <AppText variant="secondary" color={colors.textSecondary}>
+          {message}
+        </AppText>
+      </MascotPanel>
     );
-    if (isKeyboardVisible) return <View style={styles.line}>{message}</View>;
-    return <MascotPanel mood="greeting">{message}</MascotPanel>;
   }
 
   const { month, band } = mainImpact.after;
@@ -80,6 +76,4 @@ const styles = StyleSheet.create({
   panel: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   panelContent: { flex: 1, gap: spacing.xs, paddingLeft: spacing.xs },
   columns: { flexDirection: 'row', gap: spacing.xs },
-  line: { minHeight: LINE_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  shrinking: { flexShrink: 1 },
 });

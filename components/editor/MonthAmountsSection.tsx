@@ -8,14 +8,10 @@ import { FieldMessage } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/layout';
 import { capitalizeText } from '@/lib/i18n/dateFormatter';
-import { applyFormValues } from '@/lib/planning/commitmentFormDraft';
-import { addMonths, listMonths, type Month } from '@/lib/planning/month';
-import { clampToVisibleMonth, isMonthVisible } from '@/lib/planning/plan';
-import {
-  findNextScheduledMonth,
-  getRegularAmountCents,
-  isScheduledInMonth,
-} from '@/lib/planning/schedule';
+import { listAmountMonths } from '@/lib/planning/commitmentFormDraft';
+import type { Month } from '@/lib/planning/month';
+import { isMonthVisible } from '@/lib/planning/plan';
+import { getRegularAmountCents } from '@/lib/planning/schedule';
 import { useFormatter } from '@/lib/store/hooks';
 
 import { CollapsibleSection } from './CollapsibleSection';
@@ -31,18 +27,8 @@ export function MonthAmountsSection(): ReactElement | null {
   const { plan, rejectedField } = form;
   const [fieldCount, setFieldCount] = useState(FIELDS_PER_PAGE);
 
-  const commitment = applyFormValues(form, null);
-  const firstMonth = findNextScheduledMonth(commitment, plan.currentMonth);
-  if (firstMonth === null) return null;
-
-  const lastMonth = clampToVisibleMonth(
-    plan,
-    addMonths(firstMonth, (fieldCount - 1) * commitment.intervalMonths),
-  );
-  const months = listMonths(firstMonth, lastMonth).filter((month) =>
-    isScheduledInMonth(commitment, month),
-  );
-  const nextMonth = findNextScheduledMonth(commitment, addMonths(lastMonth, 1));
+  const { months, nextMonth } = listAmountMonths(form, fieldCount);
+  if (months.length === 0 && nextMonth === null) return null;
   const isNextMonthLocked = nextMonth !== null && !isMonthVisible(plan, nextMonth);
 
   function showMoreMonths(): void {

@@ -21,9 +21,12 @@ export function ImpactColumn({ impact }: { impact: MonthImpact }): ReactElement 
   const { monthText, beforeText, afterText, spokenText } = useImpactTexts(impact);
   return (
     <View accessible role="group" aria-label={spokenText} style={styles.column}>
-      <AppText variant="caption" color={colors.textTertiary}>
-        {t('editor.impact.before', { month: monthText, figure: beforeText })}
-      </AppText>
+      <View style={styles.caption}>
+        <AppText variant="caption">{monthText}</AppText>
+        <AppText variant="caption" color={colors.textTertiary}>
+          {t('editor.impact.before', { figure: beforeText })}
+        </AppText>
+      </View>
       <Badge label={afterText} tone={getBandTone(impact.after.band)} />
     </View>
   );
@@ -86,12 +89,12 @@ function useImpactTexts({
 
 const styles = StyleSheet.create({
   column: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: 2,
   },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', columnGap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flex: 1 },
 });

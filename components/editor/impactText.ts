@@ -30,10 +30,13 @@ export function describeImpact(
   return capitalizeText(t(`editor.impact.worse.${after.band}`, { month }));
 }
 
-/** Says why the preview has no month to show. */
-export function describeMissingImpact(t: TFunction, { plan, values, draft }: EditorForm): string {
+/** Says why the preview has no month to show. Returns null when the form changes no total. */
+export function describeMissingImpact(
+  t: TFunction,
+  { plan, values, draft }: EditorForm,
+): string | null {
   if (!draft)
     return t(`editor.impact.${values.type === 'installment' ? 'installmentPrompt' : 'prompt'}`);
-  if (isMonthVisible(plan, values.startMonth)) return t('editor.impact.unchanged');
+  if (isMonthVisible(plan, values.startMonth)) return null;
   return t('editor.impact.beyondFreeMonths', { count: FREE_MONTH_COUNT });
 }

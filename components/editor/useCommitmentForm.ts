@@ -33,6 +33,7 @@ export function useCommitmentForm({ plan, original, isNew, onSubmit }: Options):
   const { language, formatAmountInput } = useFormatter();
   const [rejectedField, setRejectedField] = useState<EditorForm['rejectedField']>(null);
   const highestPaidNo = findHighestPaidInstallmentNo(plan, original.id);
+  const isScheduleLocked = original.type === 'installment' && highestPaidNo !== null;
   const constraints = { locale: language, highestPaidNo };
   const originalValues = createFormValues(
     original,
@@ -57,12 +58,16 @@ export function useCommitmentForm({ plan, original, isNew, onSubmit }: Options):
 
   // A sync can replace the record while it is open. Fields that the user has not edited follow it.
   const followOriginal = useEffectEvent(() => {
-    const mergedValues = mergeFormValues(formik.initialValues, values, originalValues);
-    if (!mergedValues) return;
+    const mergedValues = mergeFormValues({
+      initialValues: formik.initialValues,
+      editedValues: values,
+      latestValues: originalValues,
+      isScheduleLocked,
+    });
     formik.resetForm({ values: originalValues, submitCount });
-    void formik.setValues(mergedValues);
+    void formik.setValues(mergedValues, submitCount > 0);
   });
-  useEffect(() => followOriginal(), [original, plan.currentMonth]);
+  useEffect(() => followOriginal(), [original, plan.currentMonth, isScheduleLocked]);
 
   const state = { plan, original, values };
   const numbers = parseFormNumbers(values, language);
@@ -70,7 +75,7 @@ export function useCommitmentForm({ plan, original, isNew, onSubmit }: Options):
     ...state,
     isNew,
     isReadOnly: plan.readOnlyCommitmentIds.has(original.id),
-    isScheduleLocked: original.type === 'installment' && highestPaidNo !== null,
+    isScheduleLocked,
     numbers,
     draft: numbers && buildDraft(state, numbers),
     rejectedField,

@@ -27,7 +27,8 @@ interface EditorSession {
   /** A write has succeeded and the screen is closing. */
   isClosing: boolean;
   saveDraft: (draft: CommitmentDraft) => void;
-  endOriginal: (ending: Ending) => void;
+  /** With unsaved edits the editor stays open, so that they are not lost. */
+  endOriginal: (ending: Ending, hasUnsavedEdits: boolean) => void;
   deleteOriginal: () => void;
 }
 
@@ -50,40 +51,45 @@ export function useEditorSession(commitment: Commitment, isNew: boolean): Editor
     if (isClosing) closeScreen();
   }, [isClosing]);
 
-  function finishEditing(message: string): void {
-    Keyboard.dismiss();
+  function announceSuccess(message: string): void {
     playHaptic('success');
     dispatch(showSuccessToast(message));
-    setClosingPlan(plan);
   }
 
-  function handleResult(result: SaveResult, successMessage: string): void {
+  function explainRefusal(result: Exclude<SaveResult, 'saved'>): void {
     if (result === 'writeFailed') return;
-    if (result === 'saved') finishEditing(successMessage);
-    else if (result === 'freeLimit') openPaywall('commitments');
-    else if (result === 'readOnly') dispatch(showErrorToast(t('errors.readOnly')));
-    else dispatch(showErrorToast(t('editor.scheduleLocked')));
+    if (result === 'freeLimit') openPaywall('commitments');
+    else
+      dispatch(
+        showErrorToast(t(result === 'readOnly' ? 'errors.readOnly' : 'editor.scheduleLocked')),
+      );
   }
 
   function saveDraft(draft: CommitmentDraft): void {
     if (isClosing) return;
+    Keyboard.dismiss();
     const createdAt = isNew ? Date.now() : original.createdAt;
     const result = dispatch(
       saveCommitment({ ...draft, commitment: { ...draft.commitment, createdAt } }),
     );
-    handleResult(result, t('editor.saved', { name: draft.commitment.name }));
+    if (result !== 'saved') return explainRefusal(result);
+
+    announceSuccess(t('editor.saved', { name: draft.commitment.name }));
+    setClosingPlan(plan);
   }
 
-  function endOriginal(ending: Ending): void {
-    handleResult(
-      dispatch(setEndMonth(original, ending)),
-      t('editor.ending.ended', { name: original.name }),
-    );
+  function endOriginal(ending: Ending, hasUnsavedEdits: boolean): void {
+    const result = dispatch(setEndMonth(original, ending));
+    if (result !== 'saved') return explainRefusal(result);
+
+    announceSuccess(t('editor.ending.ended', { name: original.name }));
+    if (!hasUnsavedEdits) setClosingPlan(plan);
   }
 
   function deleteOriginal(): void {
-    if (dispatch(deleteCommitment(original)))
-      finishEditing(t('editor.deletion.deleted', { name: original.name }));
+    if (!dispatch(deleteCommitment(original))) return;
+    announceSuccess(t('editor.deletion.deleted', { name: original.name }));
+    setClosingPlan(plan);
   }
 
   return {

@@ -2,9 +2,16 @@ import { getSampleId } from '@/dev/fixtures/builders';
 
 import type { AppDriver, OpenOptions } from '../support/AppDriver';
 import { captureScreen } from '../support/captureScreen';
-import { fillCommitment, openPicker, waitUntilEditorClosed, type CommitmentInput } from '../support/editor';
+import {
+  fillCommitment,
+  openPicker,
+  waitUntilEditorClosed,
+  type CommitmentInput,
+} from '../support/editor';
 
 const NEW_COMMITMENT: OpenOptions = { fixture: 'household', path: '/commitment/new' };
+// react-native-select-dropdown takes no label for the modal that it renders.
+const OPEN_DROPDOWN = { ...NEW_COMMITMENT, ignoredRules: ['aria-dialog-name'] };
 const EXTREME_NAME = 'Financiamento 2 do apartamento na Avenida Presidente Jusceli';
 const SOFA: CommitmentInput = {
   type: 'installment',
@@ -27,14 +34,24 @@ async function submitNewRent(app: AppDriver) {
 
 captureScreen('editor-new', NEW_COMMITMENT);
 captureScreen('editor-installment', NEW_COMMITMENT, (app) => fillCommitment(app, SOFA));
-captureScreen('editor-types', NEW_COMMITMENT, (app) => openPicker(app, app.t('editor.fields.type')));
-captureScreen('editor-categories', NEW_COMMITMENT, (app) => openPicker(app, app.t('editor.fields.category')));
-captureScreen('editor-due-day', NEW_COMMITMENT, (app) => openPicker(app, app.t('editor.fields.dueDay')));
-captureScreen('editor-end-month', NEW_COMMITMENT, (app) => openPicker(app, app.t('editor.fields.endMonth')));
-captureScreen('editor-interval', NEW_COMMITMENT, (app) => openPicker(app, app.t('editor.fields.intervalMonths')));
+captureScreen('editor-types', OPEN_DROPDOWN, (app) => openPicker(app, app.t('editor.fields.type')));
+captureScreen('editor-categories', OPEN_DROPDOWN, (app) =>
+  openPicker(app, app.t('editor.fields.category')),
+);
+captureScreen('editor-due-day', NEW_COMMITMENT, (app) =>
+  openPicker(app, app.t('editor.fields.dueDay')),
+);
+captureScreen('editor-end-month', NEW_COMMITMENT, (app) =>
+  openPicker(app, app.t('editor.fields.endMonth')),
+);
+captureScreen('editor-interval', NEW_COMMITMENT, (app) =>
+  openPicker(app, app.t('editor.fields.intervalMonths')),
+);
 
-captureScreen('editor-template', { fixture: 'green', path: '/commitment/new?templateId=internet' }, (app) =>
-  fillCommitment(app, { amount: 120, dueDay: 5 }),
+captureScreen(
+  'editor-template',
+  { fixture: 'green', path: '/commitment/new?templateId=internet' },
+  (app) => fillCommitment(app, { amount: 120, dueDay: 5 }),
 );
 
 captureScreen('editor-no-income', { ...NEW_COMMITMENT, fixture: 'noIncome' }, (app) =>
@@ -68,8 +85,12 @@ captureScreen('editor-price-changes', getEditOptions('Rent'), async (app) => {
   await app.getText(app.t('editor.ending.cancelDescription')).scrollIntoViewIfNeeded();
 });
 
-captureScreen('editor-end-now', getEditOptions('Streaming'), (app) => app.getText(app.t('editor.ending.action')).click());
-captureScreen('editor-payoff', getEditOptions('Car financing'), (app) => app.getText(app.t('editor.ending.action')).click());
+captureScreen('editor-end-now', getEditOptions('Streaming'), (app) =>
+  app.getText(app.t('editor.ending.action')).click(),
+);
+captureScreen('editor-payoff', getEditOptions('Car financing'), (app) =>
+  app.getText(app.t('editor.ending.action')).click(),
+);
 
 captureScreen('editor-paid-off', getEditOptions('Car financing'), async (app) => {
   await app.getText(app.t('editor.ending.action')).click();
@@ -78,7 +99,9 @@ captureScreen('editor-paid-off', getEditOptions('Car financing'), async (app) =>
   await app.restartApp(getEditOptions('Car financing').path);
 });
 
-captureScreen('editor-delete', getEditOptions('Car financing'), (app) => app.pressButton(app.t('editor.deletion.action')));
+captureScreen('editor-delete', getEditOptions('Car financing'), (app) =>
+  app.pressButton(app.t('editor.deletion.action')),
+);
 
 captureScreen('editor-discard', NEW_COMMITMENT, async (app) => {
   await fillCommitment(app, { amount: 50 });

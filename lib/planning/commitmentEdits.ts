@@ -1,3 +1,4 @@
+import type { CalendarDate } from './date';
 import { findHighestPaidInstallmentNo } from './installments';
 import type { Month } from './month';
 import { upsertMonthAmount } from './monthAmounts';
@@ -44,11 +45,7 @@ export function resolveDraft(
   plan: Plan,
   { commitment, monthOverrides = {} }: CommitmentDraft,
 ): CommitmentEdit {
-  // Automatic payments have no records, so tracking must start today for them to stay paid.
-  const isAutoPayTurnedOff =
-    findCommitment(plan, commitment.id)?.isAutoPay && !commitment.isAutoPay;
-  const trackingStartDate = isAutoPayTurnedOff ? plan.today : commitment.trackingStartDate;
-
+  const trackingStartDate = resolveTrackingStartDate(plan, commitment);
   const occurrences = Object.entries(monthOverrides).flatMap(([month, amountCents]) => {
     const record = getOccurrenceRecord(plan, commitment.id, month);
     if (record.status === 'paid' || record.overrideAmountCents === amountCents) return [];
@@ -72,4 +69,12 @@ export function changeAmountFromMonth(
   }
   const laterChanges = amountChanges.filter((change) => change.month > startMonth);
   return { ...commitment, amountCents, amountChanges: laterChanges };
+}
+
+/** Automatic payments have no records, so turning them off starts tracking today to keep them paid. */
+function resolveTrackingStartDate(plan: Plan, commitment: Commitment): CalendarDate {
+  const stored = findCommitment(plan, commitment.id);
+  const isAutoPayTurnedOff = stored?.isAutoPay && !commitment.isAutoPay;
+  const isDateEdited = commitment.trackingStartDate !== stored?.trackingStartDate;
+  return isAutoPayTurnedOff && !isDateEdited ? plan.today : commitment.trackingStartDate;
 }

@@ -60,21 +60,28 @@ export function createFormValues(commitment: Commitment, amountText: string): Fo
   };
 }
 
-/**
- * A three-way merge: edited fields stay, and the others follow `latestValues`.
- * Returns null when `latestValues` brings no change.
- */
-export function mergeFormValues(
-  initialValues: FormValues,
-  editedValues: FormValues,
-  latestValues: FormValues,
-): FormValues | null {
-  if (Object.keys(getChangedValues(initialValues, latestValues)).length === 0) return null;
+interface MergeInputs {
+  initialValues: FormValues;
+  editedValues: FormValues;
+  latestValues: FormValues;
+  /** Edits of the locked fields could be neither saved nor undone, so they are dropped. */
+  isScheduleLocked: boolean;
+}
 
+/** A three-way merge: edited fields stay, and the others follow `latestValues`. */
+export function mergeFormValues({
+  initialValues,
+  editedValues,
+  latestValues,
+  isScheduleLocked,
+}: MergeInputs): FormValues {
   const mergedValues = { ...latestValues, ...getChangedValues(initialValues, editedValues) };
   // The latest amount is that of one installment, so it must not be read as a total price.
   if (editedValues.priceMode === 'total') mergedValues.amount = editedValues.amount;
-  return mergedValues;
+  if (!isScheduleLocked) return mergedValues;
+
+  const { type, startMonth, firstInstallmentNo } = latestValues;
+  return { ...mergedValues, type, startMonth, firstInstallmentNo };
 }
 
 function getChangedValues(oldValues: FormValues, newValues: FormValues): Partial<FormValues> {

@@ -4,16 +4,10 @@ import type { FormNumbers } from './commitmentFormSchema';
 import type { CalendarDate } from './date';
 import { getDueDate } from './dueDate';
 import { addMonths, type Month } from './month';
-import type { Plan } from './plan';
+import { isMonthVisible, type Plan } from './plan';
 import { projectOccurrence } from './projection';
 import type { Commitment } from './records';
-import {
-  findNextScheduledMonth,
-  getLastMonth,
-  isActive,
-  isRepeating,
-  isScheduledInMonth,
-} from './schedule';
+import { findNextScheduledMonth, getLastMonth, isRepeating, isScheduledInMonth } from './schedule';
 import { normalizeName, normalizeText } from './text';
 
 export interface FormState {
@@ -73,7 +67,7 @@ export function buildDraft(
   };
 }
 
-/** True when the price of a running commitment changed, so the user must say from which month. */
+/** True when the price of a started commitment changed, so the user must say from which month. */
 export function needsPriceMonth(state: FormState, numbers: FormNumbers): boolean {
   const { currentMonth } = state.plan;
   const commitment = applyFormValues(state, numbers);
@@ -81,9 +75,7 @@ export function needsPriceMonth(state: FormState, numbers: FormNumbers): boolean
   if (currentPriceCents === 0 || currentPriceCents === numbers.amountCents) return false;
 
   const hasOneOccurrence = getLastMonth(commitment) === commitment.startMonth;
-  return (
-    commitment.startMonth <= currentMonth && isActive(commitment, currentMonth) && !hasOneOccurrence
-  );
+  return commitment.startMonth <= currentMonth && !hasOneOccurrence;
 }
 
 /** A running commitment's new price starts this month, or next time if this month is paid. */
@@ -93,7 +85,8 @@ export function getDefaultPriceMonth(state: FormState, numbers: FormNumbers): Mo
 
   const isPaid = projectOccurrence(plan, original, plan.currentMonth)?.status === 'paid';
   const fromMonth = isPaid ? addMonths(plan.currentMonth, 1) : plan.currentMonth;
-  return findNextScheduledMonth(applyFormValues(state, numbers), fromMonth) ?? plan.currentMonth;
+  const commitment = applyFormValues(state, numbers);
+  return findNextScheduledMonth(commitment, fromMonth) ?? getLastMonth(commitment) ?? fromMonth;
 }
 
 /** Returns this month's due date if it counts as paid only because tracking starts after it. */
@@ -105,6 +98,28 @@ export function findAssumedPaidDate(plan: Plan, commitment: Commitment): Calenda
 
   const dueDate = getDueDate(commitment, currentMonth, holidayDates);
   return dueDate < commitment.trackingStartDate ? dueDate : null;
+}
+
+/** Returns up to `maxCount` visible months that take an amount, and the scheduled month after them. */
+export function listAmountMonths(
+  state: FormState,
+  maxCount: number,
+): { months: Month[]; nextMonth: Month | null } {
+  const { plan, values } = state;
+  const commitment = applyFormValues(state, null);
+  const scheduledMonths: Month[] = [];
+  let nextMonth = findNextScheduledMonth(commitment, plan.currentMonth);
+  while (
+    nextMonth !== null &&
+    scheduledMonths.length < maxCount &&
+    isMonthVisible(plan, nextMonth)
+  ) {
+    scheduledMonths.push(nextMonth);
+    nextMonth = findNextScheduledMonth(commitment, addMonths(nextMonth, 1));
+  }
+  // An edited month stays listed after the schedule leaves it, so that its error cannot be hidden.
+  const months = [...new Set([...scheduledMonths, ...Object.keys(values.monthAmounts)])].sort();
+  return { months, nextMonth };
 }
 
 function applyPrice(

@@ -4,7 +4,7 @@ import { addMonths, getLaterMonth, listMonths, type Month } from './month';
 import { createMonthSummary, getMonthSummary, type MonthSummary } from './monthSummary';
 import { clampToVisibleMonth, findCommitment, indexOccurrences, type Plan } from './plan';
 import { isCounted, projectOccurrence } from './projection';
-import type { Commitment } from './records';
+import type { Commitment, MonthAmount } from './records';
 
 const PREVIEW_MONTH_COUNT = 3;
 /** Long enough to hold three occurrences of a yearly commitment. */
@@ -30,21 +30,26 @@ export function getImpactPreview(plan: Plan, draft: CommitmentDraft): ImpactPrev
     occurrenceIndex: indexOccurrences(occurrences, plan.occurrenceIndex),
   };
 
-  const impacts = listComparedMonths(plan, commitment).flatMap((month) => {
-    const storedCents = stored ? getCountedCents(plan, stored, month) : 0;
-    const deltaCents = getCountedCents(draftPlan, commitment, month) - storedCents;
-    if (deltaCents === 0) return [];
-
-    const before = getMonthSummary(plan, month);
-    return {
-      before,
-      after: createMonthSummary(plan.profile, month, before.committedCents + deltaCents),
-    };
-  });
+  const deltas = listComparedMonths(plan, commitment)
+    .map((month) => {
+      const storedCents = stored ? getCountedCents(plan, stored, month) : 0;
+      return { month, amountCents: getCountedCents(draftPlan, commitment, month) - storedCents };
+    })
+    .filter(({ amountCents }) => amountCents !== 0);
+  // Totalling a month reads every commitment, so the search stops at the first match.
+  const worseDelta = deltas.find(
+    (delta) => delta.amountCents > 0 && hasWorseBand(getMonthImpact(plan, delta)),
+  );
   return {
-    months: impacts.slice(0, PREVIEW_MONTH_COUNT),
-    firstWorseMonth: impacts.find(hasWorseBand) ?? null,
+    months: deltas.slice(0, PREVIEW_MONTH_COUNT).map((delta) => getMonthImpact(plan, delta)),
+    firstWorseMonth: worseDelta ? getMonthImpact(plan, worseDelta) : null,
   };
+}
+
+function getMonthImpact(plan: Plan, delta: MonthAmount): MonthImpact {
+  const before = getMonthSummary(plan, delta.month);
+  const committedCents = before.committedCents + delta.amountCents;
+  return { before, after: createMonthSummary(plan.profile, delta.month, committedCents) };
 }
 
 function listComparedMonths(plan: Plan, commitment: Commitment): Month[] {

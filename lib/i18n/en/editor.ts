@@ -94,7 +94,6 @@ export const editor = {
   impact: {
     prompt: 'Enter an amount to see how your months change.',
     installmentPrompt: 'Enter the amount and installments to see how your months change.',
-    unchanged: 'Your coming months stay the same.',
     beyondFreeMonths: 'This starts after the {{count}} months that the free plan shows.',
     worse: {
       yellow: 'Keep an eye on {{month}} with this',
@@ -109,7 +108,7 @@ export const editor = {
     },
     eases: 'This gives you more room',
     totals: 'Your totals with this',
-    before: '{{month}} · was {{figure}}',
+    before: 'was {{figure}}',
     change: '{{month}}: from {{before}} to {{after}}',
   },
   ending: {

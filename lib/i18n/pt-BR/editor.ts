@@ -95,7 +95,6 @@ export const editor: typeof en.editor = {
   impact: {
     prompt: 'Informe o valor para ver como ficam seus meses.',
     installmentPrompt: 'Informe o valor e as parcelas para ver como ficam seus meses.',
-    unchanged: 'Seus próximos meses continuam iguais.',
     beyondFreeMonths: 'Começa depois dos {{count}} meses que o plano grátis mostra.',
     worse: {
       yellow: 'Com isso, {{month}} pede atenção',
@@ -110,7 +109,7 @@ export const editor: typeof en.editor = {
     },
     eases: 'Assim você ganha mais folga',
     totals: 'Seus totais com isso',
-    before: '{{month}} · era {{figure}}',
+    before: 'era {{figure}}',
     change: '{{month}}: de {{before}} para {{after}}',
   },
   ending: {

@@ -1,13 +1,11 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/ui/Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /** While `isActive`, asks before the screen is left by any means, Android's back button included. */
 export function DiscardGuard({ isActive }: { isActive: boolean }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingExit, setPendingExit] = useState<{ leaveScreen: () => void } | null>(null);
 
@@ -16,19 +14,10 @@ export function DiscardGuard({ isActive }: { isActive: boolean }): ReactElement 
   );
 
   return (
-    <Dialog
+    <DiscardDialog
       isVisible={pendingExit !== null}
       onClose={() => setPendingExit(null)}
-      title={t('common.discardTitle')}
-      message={t('common.discardMessage')}
-      cancelLabel={t('common.keepEditing')}
-      actions={[
-        {
-          label: t('common.discard'),
-          variant: 'danger',
-          onPress: () => pendingExit?.leaveScreen(),
-        },
-      ]}
+      onDiscard={() => pendingExit?.leaveScreen()}
     />
   );
 }
