@@ -26,7 +26,7 @@ export default function RemindersScreen(): ReactElement {
     <StackScreen title={t('reminders.title')}>
       {permission !== null && <PermissionCard permission={permission} />}
       <SchedulingFailureBanner />
-      <ListGroup>
+      <ListGroup footnote={permission === 'denied' ? t('reminders.deniedHint') : undefined}>
         <ReminderTimeRow />
         {isOn && reminderScheduler.hasExactAlarmSettings && (
           <ListRow

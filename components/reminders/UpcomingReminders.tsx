@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { openOccurrence } from '@/components/occurrence/navigation';
 import { useAddCommitment } from '@/components/premium/premiumNavigation';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { MascotMessage } from '@/components/ui/MascotMessage';
+import { tones } from '@/constants/colors';
 import { typeIcons } from '@/constants/icons';
 import { capitalizeText } from '@/lib/i18n/dateFormatter';
 import { countDaysBetween, getLocalDate, type CalendarDate } from '@/lib/planning/date';
@@ -25,20 +24,18 @@ export function UpcomingReminders({ reminders }: { reminders: PlannedReminder[] 
 
   if (reminders.length === 0) {
     return (
-      <Card>
-        <MascotMessage
-          mood="sleeping"
-          mascotSize={96}
-          title={t('reminders.upcoming.emptyTitle')}
-          message={t('reminders.upcoming.emptyMessage')}
-        >
-          <Button
-            label={t('common.addCommitment')}
-            variant="link"
-            onPress={() => addCommitment()}
-          />
-        </MascotMessage>
-      </Card>
+      <ListGroup title={t('reminders.upcoming.title')}>
+        <ListRow
+          label={t('reminders.upcoming.emptyTitle')}
+          description={t('reminders.upcoming.emptyMessage')}
+          tile={{ icon: 'calendar-clear', tone: tones.slate }}
+        />
+        <ListRow
+          label={t('common.addCommitment')}
+          tile={{ icon: 'add', tone: tones.green }}
+          onPress={() => addCommitment()}
+        />
+      </ListGroup>
     );
   }
   return (

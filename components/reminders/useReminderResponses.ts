@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import { openOccurrence } from '@/components/occurrence/navigation';
 import { useServices } from '@/components/shell/AppProviders';
@@ -9,21 +8,12 @@ import { selectIsLocked } from '@/lib/store/lock/selectors';
 import { responseReceived } from '@/lib/store/reminders/remindersSlice';
 import { handleReminderResponse } from '@/lib/store/reminders/responseThunks';
 
-/** Acts on a tapped reminder once the app is in the foreground and unlocked. */
+/** Acts on a tapped reminder once the app is unlocked. */
 export function useReminderResponses(): void {
   const dispatch = useAppDispatch();
   const { reminderScheduler } = useServices();
   const response = useAppSelector((state) => state.reminders.pendingResponse);
   const isLocked = useAppSelector(selectIsLocked);
-  // A response can arrive before the resume that decides whether the app locks.
-  const [isInForeground, setIsInForeground] = useState(true);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (status) =>
-      setIsInForeground(status === 'active'),
-    );
-    return () => subscription.remove();
-  }, []);
 
   useEffect(
     () =>
@@ -32,12 +22,12 @@ export function useReminderResponses(): void {
   );
 
   useEffect(() => {
-    if (!response || isLocked || !isInForeground) return;
+    if (!response || isLocked) return;
 
     const { commitmentId, month, action } = response;
     const outcome = dispatch(handleReminderResponse(response));
     if (outcome === 'paid') playHaptic('success');
     if (outcome === 'openOccurrence')
       openOccurrence(commitmentId, month, action === 'markPaid' ? 'pay' : undefined);
-  }, [dispatch, isInForeground, isLocked, response]);
+  }, [dispatch, isLocked, response]);
 }

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import { colors, getBandTone } from '@/constants/colors';
+import { colors, tones } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { textVariants } from '@/constants/typography';
 import type { WidgetSummary } from '@/lib/services/widget';
 
 import {
   fitFontSize,
+  LINE_HEIGHT_EM,
   NextDueRow,
   PercentBar,
   WidgetMascot,
@@ -18,7 +19,6 @@ import {
 const NEXT_DUE_HEIGHT = 28;
 const BAR_HEIGHT = 6;
 const MASCOT_WIDTH_RATIO = 0.4;
-const HEADLINE_HEIGHT_RATIO = 0.72;
 /** Below this height the caption and the bar are left out. */
 const MIN_FULL_LAYOUT_HEIGHT = 116;
 /** The height of everything below the headline, with and without the caption and the bar. */
@@ -33,10 +33,24 @@ export function NarrowSummary({ summary, size: { width, height } }: Props): Reac
   const { caption, detail, percent, band } = summary;
   const isFullLayout = height >= MIN_FULL_LAYOUT_HEIGHT;
   const headlineHeight = height - BODY_HEIGHTS[isFullLayout ? 'full' : 'short'];
+  const mascotSize = Math.min(headlineHeight, width * MASCOT_WIDTH_RATIO);
+  const headlineWidth = width - mascotSize - spacing.xs;
 
   return (
     <FlexWidget style={{ width, height }}>
-      <Headline summary={summary} size={{ width, height: headlineHeight }} />
+      <FlexWidget
+        style={{
+          height: headlineHeight,
+          flexDirection: 'row',
+          alignItems: 'center',
+          flexGap: spacing.xs,
+        }}
+      >
+        <FlexWidget style={{ width: headlineWidth }}>
+          <Headline summary={summary} size={{ width: headlineWidth, height: headlineHeight }} />
+        </FlexWidget>
+        <WidgetMascot mood={summary.mood} size={mascotSize} />
+      </FlexWidget>
       {isFullLayout && (
         <WidgetText
           text={caption}
@@ -46,8 +60,7 @@ export function NarrowSummary({ summary, size: { width, height } }: Props): Reac
       )}
       <WidgetText
         text={detail}
-        fontSize={fitFontSize(detail, width, textVariants[band ? 'heading' : 'secondary'].fontSize)}
-        color={band ? colors.text : colors.link}
+        fontSize={fitFontSize(detail, width, textVariants.heading.fontSize)}
         isBold
       />
       {isFullLayout && percent !== null && (
@@ -63,22 +76,15 @@ export function NarrowSummary({ summary, size: { width, height } }: Props): Reac
   );
 }
 
-/** Without income the headline is an amount, which needs the mascot's room too. */
-function Headline({ summary: { headline, band, mood }, size }: Props): ReactElement {
-  const mascotSize = band ? Math.min(size.height, size.width * MASCOT_WIDTH_RATIO) : 0;
-  const textWidth = size.width - mascotSize;
-  const maxFontSize = Math.min(size.height * HEADLINE_HEIGHT_RATIO, textVariants.gauge.fontSize);
-  return (
-    <FlexWidget style={{ ...size, flexDirection: 'row', alignItems: 'center' }}>
-      <FlexWidget style={{ width: textWidth, paddingRight: spacing.xs }}>
-        <WidgetText
-          text={headline}
-          fontSize={fitFontSize(headline, textWidth - spacing.xs, maxFontSize)}
-          color={band ? getBandTone(band).text : colors.text}
-          isBold
-        />
-      </FlexWidget>
-      {band !== null && <WidgetMascot mood={mood} size={mascotSize} />}
-    </FlexWidget>
-  );
+function Headline({ summary: { headline, band }, size }: Props): ReactElement {
+  const singleLineFontSize = Math.min(size.height / LINE_HEIGHT_EM, textVariants.gauge.fontSize);
+  if (band === null) {
+    const fontSize = Math.min(singleLineFontSize / 2, textVariants.secondary.fontSize);
+    return (
+      <WidgetText text={headline} fontSize={fontSize} color={colors.link} maxLines={2} isBold />
+    );
+  }
+
+  const fontSize = fitFontSize(headline, size.width, singleLineFontSize);
+  return <WidgetText text={headline} fontSize={fontSize} color={tones[band].text} isBold />;
 }

@@ -8,6 +8,7 @@ import type { WidgetSummary } from '@/lib/services/widget';
 
 import {
   fitFontSize,
+  LINE_HEIGHT_EM,
   NextDueRow,
   PercentBar,
   WidgetMascot,
@@ -87,19 +88,19 @@ function PercentFigures({ summary, size }: Props): ReactElement {
   );
 }
 
+/** Without a percent, the committed amount is the largest figure. */
 function TotalFigures({ summary: { headline, caption, detail }, size }: Props): ReactElement {
   const { secondary, amount } = textVariants;
-  const headlineHeight = Math.min(size.height - 2 * secondary.lineHeight, amount.lineHeight);
-  const maxHeadlineFontSize = (headlineHeight * secondary.fontSize) / secondary.lineHeight;
+  const amountHeight = Math.min(size.height - 2 * secondary.lineHeight, amount.lineHeight);
   return (
     <FlexWidget style={{ width: size.width }}>
       <Caption text={caption} />
       <WidgetText
-        text={headline}
-        fontSize={fitFontSize(headline, size.width, maxHeadlineFontSize)}
+        text={detail}
+        fontSize={fitFontSize(detail, size.width, amountHeight / LINE_HEIGHT_EM)}
         isBold
       />
-      <WidgetText text={detail} fontSize={secondary.fontSize} color={colors.link} isBold />
+      <WidgetText text={headline} fontSize={secondary.fontSize} color={colors.link} isBold />
     </FlexWidget>
   );
 }

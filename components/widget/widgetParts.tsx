@@ -14,6 +14,7 @@ const MIN_WIDTH_FOR_DUE_AMOUNT = 230;
 const DIGIT_WIDTH_EM = 0.6;
 const PERCENT_SIGN_EXTRA_DIGITS = 0.7;
 
+export const LINE_HEIGHT_EM = 1.38;
 export const WIDGET_PADDING = spacing.md;
 
 /** In density-independent pixels. */

@@ -14,10 +14,10 @@ export interface WidgetSummary {
   /** `percent` and `band` are null in a month without income. */
   percent: number | null;
   band: Band | null;
-  /** The percent, or the committed amount in a month without income. */
+  /** The percent, or the invitation to add an income. */
   headline: string;
   caption: string;
-  /** The committed amount, or what stands in for it when it is hidden or is the headline. */
+  /** The committed amount. While amounts are hidden, the band's name or a masked amount. */
   detail: string;
   /** When nothing is due, `name` says so and the other fields are null. */
   nextDue: { date: string | null; name: string; amount: string | null };

@@ -6,6 +6,8 @@ export const reminders = {
     undetermined: 'Turn on reminders',
     denied: 'Open system settings',
   },
+  deniedHint:
+    'In system settings, open Notifications and turn them on for Folga. Reminders resume when you come back.',
   actionFailed: 'Your phone didn’t respond. Try again.',
   notification: {
     due: '{{name}} is due {{when}}',
@@ -21,7 +23,7 @@ export const reminders = {
   },
   prompt: {
     title: 'Want a heads-up?',
-    message: 'Folga can remind you before each bill is due.',
+    message: 'Get a reminder before each bill is due.',
     decline: 'Not now',
   },
   status: {
@@ -29,7 +31,7 @@ export const reminders = {
     offTitle: 'Reminders are off',
     granted: 'Each commitment sets how many days ahead you hear about it.',
     undetermined: 'Get a heads-up before each bill is due.',
-    denied: 'Allow Folga’s notifications to hear before a bill is due.',
+    denied: 'Allow notifications to get a heads-up before each bill is due.',
   },
   failure: {
     title: 'Reminders weren’t updated',

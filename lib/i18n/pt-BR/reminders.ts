@@ -8,6 +8,8 @@ export const reminders: typeof en.reminders = {
     undetermined: 'Ativar lembretes',
     denied: 'Abrir ajustes do celular',
   },
+  deniedHint:
+    'Nos ajustes do celular, abra Notificações e ative as do Folga. Os lembretes recomeçam quando você voltar.',
   actionFailed: 'O celular não respondeu. Tente de novo.',
   notification: {
     due: '{{name}} vence {{when}}',
@@ -52,7 +54,7 @@ export const reminders: typeof en.reminders = {
   test: {
     send: 'Enviar lembrete de teste',
     sent: 'Enviado. Veja suas notificações.',
-    title: 'Oi, aqui é Capi',
+    title: 'Capi passando para testar',
     body: 'Seus lembretes vão chegar assim.',
   },
   upcoming: {

@@ -66,7 +66,7 @@ function describeFigures(
 ): Pick<WidgetSummary, 'headline' | 'detail'> {
   const committedAmount = formatter.formatMoney(committedCents);
   if (percent === null || band === null)
-    return { headline: committedAmount, detail: t('dashboard.addIncome') };
+    return { headline: t('dashboard.addIncome'), detail: committedAmount };
   return {
     headline: formatPercent(percent),
     detail: hidesAmounts ? t(`band.${band}`) : committedAmount,
