@@ -1,12 +1,12 @@
+
+import { MonthWidget } from '@/components/widget/MonthWidget';
+import type { WidgetSize } from '@/components/widget/widgetParts';
+import type { WidgetContent } from '@/lib/services/widget';
 import type { CSSProperties } from 'react';
 import {
   buildWidgetTree,
   type WidgetTree,
 } from 'react-native-android-widget/src/api/build-widget-tree';
-
-import { MonthWidget } from '@/components/widget/MonthWidget';
-import type { WidgetSize } from '@/components/widget/widgetParts';
-import type { WidgetContent } from '@/lib/services/widget';
 
 type Length = number | 'match_parent';
 
