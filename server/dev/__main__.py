@@ -20,22 +20,27 @@ from dev.database import create_temporary_database, prepare_database
 from dev.settings import DevSettings
 from folga.settings import load_settings
 
-EXIT_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 SHUTDOWN_TIMEOUT_SECONDS = 3
 TEST_RUN_RATE_LIMIT = 1_000_000
 
 
+class DevServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: object) -> None:
+        # The terminal and `npm run dev` each send the signal. uvicorn would abort its shutdown on
+        # the second one, then raise it again and so skip the cleanup in main.
+        self.should_exit = True
+
+
 def main() -> None:
-    parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
-    parser.add_argument(
-        "--temporary-database",
-        action="store_true",
-        help="for tests: listen on loopback only, lift the rate limits, discard all data on exit",
-    )
-    is_temporary = parser.parse_args().temporary_database
+    is_temporary = parse_arguments().temporary_database
     settings = load_settings(DevSettings)
-    for exit_signal in EXIT_SIGNALS:
-        signal.signal(exit_signal, handle_exit_signal)
+    config = uvicorn.Config(
+        "dev.main:app", log_level="warning", timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS
+    )
+    server = DevServer(config)
+    # uvicorn handles signals only while it runs, not during the setup and the cleanup below.
+    signal.signal(signal.SIGINT, server.handle_exit)
+    signal.signal(signal.SIGTERM, server.handle_exit)
 
     with ExitStack() as stack:
         host = "127.0.0.1" if is_temporary else "0.0.0.0"
@@ -55,17 +60,17 @@ def main() -> None:
         stack.enter_context(run_celery("worker", "--pool=solo"))
         stack.enter_context(run_celery("beat"))
         print(f"Folga API on http://{host}:{settings.port}", flush=True)
-        config = uvicorn.Config(
-            "dev.main:app", log_level="warning", timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS
-        )
-        uvicorn.Server(config).run(sockets=[server_socket])
+        server.run(sockets=[server_socket])
 
 
-def handle_exit_signal(_signal_number: int, _frame: object) -> NoReturn:
-    # Process managers often repeat the signal, which would interrupt the cleanup.
-    for exit_signal in EXIT_SIGNALS:
-        signal.signal(exit_signal, signal.SIG_IGN)
-    sys.exit(0)
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
+    parser.add_argument(
+        "--temporary-database",
+        action="store_true",
+        help="for tests: listen on loopback only, lift the rate limits, discard all data on exit",
+    )
+    return parser.parse_args()
 
 
 def exit_with_reason(reason: str, error: Exception) -> NoReturn:
