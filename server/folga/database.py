@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
 
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, MetaData, Text, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
 
@@ -14,6 +14,8 @@ NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
     "uq": "uq_%(table_name)s_%(column_0_N_name)s",
 }
+
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 

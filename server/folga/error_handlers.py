@@ -1,10 +1,10 @@
 import logging
 
-import sqlalchemy.exc
 from fastapi import FastAPI, Request, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 
+from folga.database import DATABASE_OUTAGE_ERRORS
 from folga.errors import ApiError, InvalidRequestError, ServiceUnavailableError
 from folga.schemas import describe_validation_errors
 
@@ -31,8 +31,9 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_undecodable_body(_: Request, _error: Exception) -> JSONResponse:
         return build_error_response(InvalidRequestError("body must be JSON encoded as UTF-8"))
 
-    @app.exception_handler(sqlalchemy.exc.OperationalError)
-    @app.exception_handler(sqlalchemy.exc.TimeoutError)
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
         logger.error("Database is unavailable: %s", error)
         return build_error_response(ServiceUnavailableError("database is unavailable"))
+
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_outage)

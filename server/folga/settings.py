@@ -1,10 +1,14 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+import sys
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
 from pydantic import EmailStr, Field, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+# After any other exit code, `uvicorn --workers` would restart the process forever.
+STARTUP_FAILURE_EXIT_CODE = 3
 
 DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)]
 
@@ -51,4 +55,5 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         return settings_class()
     except ValidationError as error:
         problems = [f"{str(issue['loc'][0]).upper()}: {issue['msg']}" for issue in error.errors()]
-        raise SystemExit(f"Cannot start the server. {'; '.join(problems)}") from None
+        print(f"Cannot start the server. {'; '.join(problems)}", file=sys.stderr)
+        sys.exit(STARTUP_FAILURE_EXIT_CODE)

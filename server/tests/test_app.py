@@ -77,6 +77,14 @@ def test_production_app_allows_no_cross_origin_request(client):
     assert "Access-Control-Allow-Origin" not in response.headers
 
 
+def test_client_that_disconnects_before_its_refusal_logs_no_exception(first_api):
+    for _ in range(20):
+        with connect(first_api.events_url, proxy=None) as socket:
+            socket.send('{"sessionToken": "invalid"}')
+
+    assert "Traceback" not in first_api.log_path.read_text()
+
+
 def test_log_holds_no_token_name_or_amount(first_api):
     device = sign_in_with_premium(first_api.client, "private.person@example.com")
     valid_record = build_commitment(name="Private clinic", amountCents=987_654_321)

@@ -24,7 +24,7 @@ def test_production_refuses_to_start_naming_each_missing_setting(environment):
 
     result = run_python("-m", "uvicorn", "folga.main:app", "--port=0", environment=environment)
 
-    assert result.returncode == 1
+    assert result.returncode == 3
     assert result.stderr == (
         "Cannot start the server. "
         "SESSION_SECRET: Field required; GOOGLE_CLIENT_IDS: Field required\n"
@@ -51,10 +51,12 @@ def test_client_ids_are_split_at_commas():
         ("DATABASE_URL", "mysql://user:password@localhost/folga"),
     ],
 )
-def test_invalid_setting_is_named_without_its_value(monkeypatch, name, value):
+def test_invalid_setting_is_named_without_its_value(monkeypatch, capsys, name, value):
     monkeypatch.setenv(name, value)
 
-    with pytest.raises(SystemExit, match=name) as exit_info:
+    with pytest.raises(SystemExit):
         load_settings(ProductionSettings)
 
-    assert value not in str(exit_info.value)
+    message = capsys.readouterr().err
+    assert name in message
+    assert value not in message

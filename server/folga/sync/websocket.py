@@ -3,13 +3,13 @@
 import asyncio
 import logging
 
-import sqlalchemy.exc
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from folga.auth.models import AuthSession
 from folga.auth.service import authenticate_token
 from folga.context import Context
+from folga.database import DATABASE_OUTAGE_ERRORS
 from folga.dependencies import ContextDep
 from folga.entitlements.service import require_entitlement
 from folga.errors import ApiError, InvalidRequestError
@@ -40,7 +40,7 @@ async def _serve_or_close(websocket: WebSocket, context: Context) -> None:
         await websocket.close(CLOSE_CODE_BASE + error.status_code, reason=error.code)
     except TimeoutError:
         await websocket.close(CLOSE_CODE_BASE + status.HTTP_408_REQUEST_TIMEOUT)
-    except (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError):
+    except DATABASE_OUTAGE_ERRORS:
         await websocket.close(CLOSE_CODE_BASE + status.HTTP_503_SERVICE_UNAVAILABLE)
 
 
@@ -54,7 +54,10 @@ async def _serve_subscription(websocket: WebSocket, context: Context) -> None:
         # A disconnection also wakes the loop, which then ends.
         disconnect_task.add_done_callback(lambda _: change_signal.set())
         try:
-            while await change_signal.wait() and not disconnect_task.done():
+            while True:
+                await change_signal.wait()
+                if disconnect_task.done():
+                    return
                 change_signal.clear()
                 # A socket can outlive its token and its subscription.
                 await _authorize_token(context, session_token)
