@@ -3,7 +3,6 @@ import { Asset } from 'expo-asset';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-
 import { FakeFileSharing } from './FakeFileSharing';
 
 /** Downloads what a phone would share. A page cannot print to a file, so a PDF downloads as its markup. */

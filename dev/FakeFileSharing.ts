@@ -1,7 +1,6 @@
 import type { FileSharing, FileType } from '@/lib/services/fileSharing';
 import type { View } from 'react-native';
 
-
 import { waitForever, type Scenario } from './scenario';
 
 interface SharedFile {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAddCommitment } from '@/components/premium/premiumNavigation';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { GradientCard } from '@/components/ui/Card';
@@ -51,6 +52,7 @@ export function FileCard({ range, format, size }: FileCardProps): ReactElement {
 
 export function EmptyRangeCard(): ReactElement {
   const { t } = useTranslation();
+  const addCommitment = useAddCommitment();
   return (
     <ExportCard gradient={gradients.welcome}>
       <MascotMessage
@@ -59,6 +61,7 @@ export function EmptyRangeCard(): ReactElement {
         title={t('reports.export.emptyTitle')}
         message={t('reports.export.emptyMessage')}
       />
+      <Button label={t('common.addCommitment')} variant="link" onPress={() => addCommitment()} />
     </ExportCard>
   );
 }

@@ -56,7 +56,7 @@ export function ExportForm(): ReactElement {
       return (
         <Button
           label={t('reports.export.switchToCsv')}
-          icon="grid"
+          icon="swap-horizontal"
           onPress={() => changeFormat('csv')}
         />
       );

@@ -15,7 +15,7 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Cancel is not in the footer, where the second tap of a double tap on Export would press it. */
+/** Keeps Cancel out of the footer, so that a double tap on Export does not cancel the export. */
 export function ExportProgressView({ progress, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const title = t('reports.export.progressTitle');

@@ -82,12 +82,13 @@ function PresetChips({ range, onChange }: Props): ReactElement {
     <Field label={t('reports.export.period')}>
       <View role="radiogroup" aria-label={t('reports.export.period')} style={styles.presets}>
         {presets.map((preset) => (
-          <Chip
-            key={preset.label}
-            label={preset.label}
-            isSelected={preset === selectedPreset}
-            onPress={() => selectPreset(preset)}
-          />
+          <View key={preset.label} style={styles.preset}>
+            <Chip
+              label={preset.label}
+              isSelected={preset === selectedPreset}
+              onPress={() => selectPreset(preset)}
+            />
+          </View>
         ))}
       </View>
     </Field>
@@ -97,6 +98,7 @@ function PresetChips({ range, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  preset: { flexGrow: 1 },
   months: { flexDirection: 'row', gap: spacing.md },
   month: { flex: 1 },
 });

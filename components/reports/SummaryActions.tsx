@@ -44,21 +44,21 @@ export function SummaryActions({ summary, cardRef, isDisabled }: Props): ReactEl
   }
 
   return (
-    <View style={isCompact ? styles.column : styles.row}>
+    <View style={styles.row}>
       <Button
-        label={t('reports.summary.shareImage')}
+        label={t(isCompact ? 'reports.summary.text' : 'reports.summary.shareText')}
+        variant="secondary"
+        isLoading={pendingFormat === 'text'}
+        isDisabled={isDisabled}
+        onPress={() => void shareSummary('text')}
+        style={styles.button}
+      />
+      <Button
+        label={t(isCompact ? 'reports.summary.image' : 'reports.summary.shareImage')}
         icon="share-outline"
         isLoading={pendingFormat === 'image'}
         isDisabled={isDisabled}
         onPress={() => void shareSummary('image')}
-        style={styles.button}
-      />
-      <Button
-        label={t('reports.summary.shareText')}
-        variant={isCompact ? 'link' : 'secondary'}
-        isLoading={pendingFormat === 'text'}
-        isDisabled={isDisabled}
-        onPress={() => void shareSummary('text')}
         style={styles.button}
       />
     </View>
@@ -66,7 +66,6 @@ export function SummaryActions({ summary, cardRef, isDisabled }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row-reverse', gap: spacing.sm },
-  column: { gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1 },
 });

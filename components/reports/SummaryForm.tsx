@@ -15,6 +15,7 @@ import { useAppSelector, usePlan } from '@/lib/store/hooks';
 import { selectReportLocale } from '@/lib/store/reports/selectors';
 import { selectSettings } from '@/lib/store/selectors';
 
+import { EmptySummary } from './EmptySummary';
 import { SummaryActions } from './SummaryActions';
 import { SummaryCard } from './SummaryCard';
 
@@ -33,6 +34,7 @@ export function SummaryForm(): ReactElement {
   const summary = buildSummary(plan, { monthCount, isPercentOnly }, locale);
   const hasPercents = summary.rows.some(({ percent }) => percent !== null);
 
+  if (plan.commitments.length === 0) return <EmptySummary />;
   return (
     <StackScreen
       title={t('reports.summary.title')}

@@ -1,11 +1,11 @@
-import { use, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { playHaptic } from '@/components/ui/haptics';
-import { ModalContext } from '@/components/ui/ModalProvider';
 import { logFailure } from '@/lib/logging';
 import type { MonthRange } from '@/lib/reports/monthRange';
 import type { ReportFormat } from '@/lib/reports/reportRows';
-import { useAppDispatch } from '@/lib/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
+import { selectIsLocked } from '@/lib/store/lock/selectors';
 import { exportReport, type ExportProgress } from '@/lib/store/reports/reportThunks';
 
 type ExportState = ExportProgress | { status: 'idle' | 'starting' | 'failed' };
@@ -22,7 +22,7 @@ const IDLE_STATE: ExportState = { status: 'idle' };
 /** Runs one export at a time, and cancels it when the screen closes or the app locks. */
 export function useExport(): ExportControls {
   const dispatch = useAppDispatch();
-  const { isSuspended: isLocked } = use(ModalContext);
+  const isLocked = useAppSelector(selectIsLocked);
   const [state, setState] = useState<ExportState>(IDLE_STATE);
   const controllerRef = useRef<AbortController>(null);
 

@@ -41,3 +41,4 @@ captureScreen('summary-extreme', { ...SUMMARY, fixture: 'extreme' });
 captureScreen('summary-failed', { ...SUMMARY, sharing: 'fail' }, (app) =>
   app.pressButton(app.t('reports.summary.shareImage')),
 );
+captureScreen('summary-empty', { ...SUMMARY, fixture: 'empty' });

@@ -1,17 +1,16 @@
 import { getBandTone, tones } from '@/constants/colors';
-import { capitalizeText } from '@/lib/i18n/dateFormatter';
 import { BANDS } from '@/lib/planning/band';
-import { getMonthNumber, getYear } from '@/lib/planning/month';
 import type { MonthSummary } from '@/lib/planning/monthSummary';
 
 import type { ReportLocale } from '../reportText';
 import { createChartScale, type ChartScale } from './chartScale';
+import { getMonthLabelLines } from './monthLabels';
 
 // Lengths are in the SVG's user units.
 const WIDTH = 660;
-const HEIGHT = 224;
+const HEIGHT = 252;
 const PLOT_TOP = 22;
-const PLOT_BOTTOM = 192;
+const PLOT_BOTTOM = 218;
 const PLOT_RIGHT = WIDTH - 12;
 const LINE_HEIGHT = 14;
 const CHARACTER_WIDTH = 6.5;
@@ -21,13 +20,6 @@ const MIN_BAR_HEIGHT = 2;
 const BAR_WIDTH_RATIO = 0.7;
 /** In narrower slots the bars touch, because hairline gaps print as moiré. */
 const MIN_SPACED_SLOT_WIDTH = 5;
-/** The first entry that covers the month count sets how often the horizontal axis is labelled. */
-const MONTH_LABEL_STEPS = [
-  { maxMonthCount: 18, monthStep: 1 },
-  { maxMonthCount: 48, monthStep: 3 },
-];
-const MAX_YEARLY_LABEL_MONTH_COUNT = 180;
-const SPARSE_YEAR_STEP = 5;
 
 interface Plot extends ChartScale {
   left: number;
@@ -36,17 +28,22 @@ interface Plot extends ChartScale {
 
 export function buildChart(summaries: readonly MonthSummary[], locale: ReportLocale): string {
   const scale = createChartScale(summaries, locale);
-  const left = scale.formatValue(scale.axisMax).length * CHARACTER_WIDTH + 2 * LABEL_GAP;
+  const left = scale.formatValue(scale.axisMax).length * CHARACTER_WIDTH + 3 * LABEL_GAP;
   const plot = { ...scale, left, slotWidth: (PLOT_RIGHT - left) / summaries.length };
   const title = locale.t(`reports.pdf.${scale.unit}Chart`, {
     currencySymbol: locale.currencySymbol,
   });
+  const isPercentChart = scale.unit === 'percent';
   return `<section class="card chart">
     <h2>${title}</h2>
     <svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="${title}">
-      ${drawGrid(plot)}${drawBars(summaries, plot)}${drawValueLabels(plot)}${drawMonthLabels(summaries, plot, locale)}
+      ${drawGrid(plot)}
+      ${drawBars(summaries, plot)}
+      ${isPercentChart ? drawHorizontalLine(plot, 100, 'income-line') : ''}
+      ${drawValueLabels(plot)}
+      ${drawMonthLabels(summaries, plot, locale)}
     </svg>
-    ${scale.unit === 'percent' ? buildLegend(scale, locale) : ''}
+    ${isPercentChart ? buildLegend(scale, locale) : ''}
   </section>`;
 }
 
@@ -60,13 +57,17 @@ function getY({ axisMax }: Plot, value: number): number {
 
 function drawGrid(plot: Plot): string {
   const tickCount = plot.axisMax / plot.tickStep + 1;
+  const hasClippedBar = plot.values.some((value) => value !== null && value > plot.axisMax);
   return Array.from({ length: tickCount }, (_, index) => {
     const value = index * plot.tickStep;
-    const y = getY(plot, value);
-    const isIncomeLine = plot.unit === 'percent' && value === 100;
-    return `<path class="${isIncomeLine ? 'income-line' : 'grid-line'}" d="M${plot.left} ${y}H${PLOT_RIGHT}"/>
-      <text class="tick" x="${plot.left - LABEL_GAP}" y="${y}" dy="0.35em">${plot.formatValue(value)}</text>`;
+    const suffix = hasClippedBar && value === plot.axisMax ? '+' : '';
+    return `${drawHorizontalLine(plot, value, 'grid-line')}
+      <text class="tick" x="${plot.left - LABEL_GAP}" y="${getY(plot, value)}" dy="0.35em">${plot.formatValue(value)}${suffix}</text>`;
   }).join('');
+}
+
+function drawHorizontalLine(plot: Plot, value: number, className: string): string {
+  return `<path class="${className}" d="M${plot.left} ${getY(plot, value)}H${PLOT_RIGHT}"/>`;
 }
 
 function drawBars(summaries: readonly MonthSummary[], plot: Plot): string {
@@ -112,29 +113,6 @@ function drawMonthLabels(
     ),
   );
   return labels.join('');
-}
-
-/** Returns no lines for a month that the axis does not label. */
-function getMonthLabelLines(
-  summaries: readonly MonthSummary[],
-  index: number,
-  locale: ReportLocale,
-): string[] {
-  const { month } = summaries[index];
-  const year = getYear(month);
-  const isJanuary = getMonthNumber(month) === 1;
-  const monthStep = MONTH_LABEL_STEPS.find(
-    ({ maxMonthCount }) => summaries.length <= maxMonthCount,
-  )?.monthStep;
-  if (monthStep === undefined) {
-    const yearStep = summaries.length <= MAX_YEARLY_LABEL_MONTH_COUNT ? 1 : SPARSE_YEAR_STEP;
-    return isJanuary && year % yearStep === 0 ? [String(year)] : [];
-  }
-
-  if ((getMonthNumber(month) - 1) % monthStep !== 0) return [];
-  const monthName = capitalizeText(locale.formatShortMonthName(month));
-  const isFirstLabel = index < monthStep;
-  return isJanuary || isFirstLabel ? [monthName, String(year)] : [monthName];
 }
 
 function buildLegend({ values }: ChartScale, { t }: ReportLocale): string {

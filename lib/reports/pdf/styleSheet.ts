@@ -52,11 +52,11 @@ ${BAND_RULES}
 .brand { margin-bottom: 6px; font-size: 18px; line-height: 24px; color: ${colors.link}; }
 .subject { margin-bottom: 4px; font-size: 14px; line-height: 20px; }
 
-.columns { display: flex; gap: 10px; }
-.card { flex: 1; margin-top: 10px; padding: 14px 16px; border: 1px solid ${colors.border}; border-radius: 14px; }
+.columns { display: flex; flex-wrap: wrap; gap: 0 12px; }
+.card { flex: 1; margin-top: 12px; padding: 14px 16px; border: 1px solid ${colors.border}; border-radius: 14px; }
 .metric { flex: auto; padding: 12px 14px; }
 .metric b { display: block; font-size: 17px; line-height: 28px; }
-.item { margin-top: 9px; }
+.item { margin-top: 10px; }
 .track { margin-top: 3px; border-radius: 3px; background: ${colors.inset}; }
 .track div { min-width: 5px; height: 5px; border-radius: 3px; background: ${colors.link}; }
 .footnote { margin: 10px 4px 0; font-size: 9px; line-height: 13px; color: ${colors.textTertiary}; }
