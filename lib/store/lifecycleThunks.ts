@@ -31,6 +31,8 @@ export function loadStoredState(): AppThunk<Promise<void>> {
 
 export function startApp(): AppThunk<Promise<void>> {
   return async (dispatch) => {
+    // On Android the widget's task can have created the store hours before the first screen.
+    dispatch(environmentRead(readDeviceEnvironment()));
     try {
       await dispatch(loadStoredState());
     } catch (error) {

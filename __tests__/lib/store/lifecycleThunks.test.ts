@@ -1,6 +1,7 @@
 import { isMonthVisible } from '@/lib/planning/plan';
-import { resumeApp } from '@/lib/store/lifecycleThunks';
-import { selectPlan } from '@/lib/store/selectors';
+import { createAppStore } from '@/lib/store';
+import { resumeApp, startApp } from '@/lib/store/lifecycleThunks';
+import { selectPlan, selectToday } from '@/lib/store/selectors';
 
 import { createTestDevice, createTestStore, launchStore } from '../../support/testApp';
 
@@ -16,6 +17,18 @@ describe('resumeApp', () => {
     expect(['2027-06', '2027-07'].filter((month) => isMonthVisible(plan, month))).toEqual([
       '2027-06',
     ]);
+  });
+});
+
+describe('startApp', () => {
+  it('reads today again when the store was created on an earlier day', async () => {
+    const { services } = await createTestDevice({ fixture: 'household' });
+    const store = createAppStore(services);
+    jest.setSystemTime(new Date(2027, 0, 10, 8));
+
+    await store.dispatch(startApp());
+
+    expect(selectToday(store.getState())).toBe('2027-01-10');
   });
 });
 
