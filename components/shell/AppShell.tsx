@@ -14,11 +14,11 @@ export function AppShell(): ReactElement {
   const isLocked = useAppSelector(selectIsLocked);
   useAppLifecycle();
   return (
-    <LockGuard>
-      <ModalProvider isSuspended={isLocked}>
+    <ModalProvider isSuspended={isLocked}>
+      <LockGuard>
         <RootStack />
         <ReminderHost />
-      </ModalProvider>
-    </LockGuard>
+      </LockGuard>
+    </ModalProvider>
   );
 }
