@@ -9,6 +9,7 @@ import {
   PIN,
   WRONG_PIN,
 } from '../support/lock';
+import { markAsSynced } from '../support/syncState';
 
 const APP_LOCK = { fixture: 'household', path: '/app-lock' } as const;
 const SETTINGS = { fixture: 'household', path: '/settings' } as const;
@@ -58,7 +59,9 @@ captureScreen('app-lock-on', APP_LOCK, async (app) => {
 });
 captureScreen('app-lock-no-biometrics', { ...APP_LOCK, biometrics: 'unavailable' }, enableLock);
 
-captureScreen('app-lock-choose-pin', APP_LOCK, (app) => app.pressButton(app.t('lock.intro.enable')));
+captureScreen('app-lock-choose-pin', APP_LOCK, (app) =>
+  app.pressButton(app.t('lock.intro.enable')),
+);
 
 captureScreen('app-lock-mismatch', APP_LOCK, async (app) => {
   await app.pressButton(app.t('lock.intro.enable'));
@@ -87,4 +90,16 @@ captureScreen('delete-all-data-failed', SETTINGS, async (app) => {
   await app.setScenario({ database: 'readOnly' });
   await app.pressButton(app.t('deleteAllData.label'));
   await app.pressButton(app.t('deleteAllData.confirm'));
+});
+
+captureScreen('delete-all-data-synced', { ...SETTINGS, isPremium: true }, async (app) => {
+  await markAsSynced(app);
+  await app.restartApp('/settings');
+  await app.pressButton(app.t('deleteAllData.label'));
+});
+
+captureScreen('delete-all-data-done', SETTINGS, async (app) => {
+  await app.pressButton(app.t('deleteAllData.label'));
+  await app.pressButton(app.t('deleteAllData.confirm'));
+  await app.getText(app.t('deleteAllData.succeeded')).waitFor();
 });

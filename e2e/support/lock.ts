@@ -17,7 +17,7 @@ export async function enterPin(app: AppDriver, pin = PIN, label = app.t('lock.pi
 }
 
 export async function enterWrongPins(app: AppDriver, attemptCount: number) {
-  for (let attempt = 0; attempt < attemptCount; attempt++) await enterPin(app, WRONG_PIN);
+  for (let attempt = 0; attempt < attemptCount; attempt += 1) await enterPin(app, WRONG_PIN);
 }
 
 /** Fills both steps of the open setup sheet. */
