@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { MascotMessage } from '@/components/ui/MascotMessage';
 import { useAndroidBackButton } from '@/components/ui/useAndroidBackButton';
+import { useIsShortScreen } from '@/components/ui/useIsShortScreen';
 import { tones } from '@/constants/colors';
 import { GUTTER, spacing } from '@/constants/layout';
 
@@ -23,6 +24,7 @@ interface Props {
 export function ForgotPinScreen({ hasBiometrics, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   useAndroidBackButton(onClose);
 
   return (
@@ -30,7 +32,7 @@ export function ForgotPinScreen({ hasBiometrics, onClose }: Props): ReactElement
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <MascotMessage
           mood="neutral"
-          mascotSize={112}
+          mascotSize={isShortScreen ? 112 : 168}
           title={t('lock.forgot.title')}
           message={t('lock.forgot.message')}
         />

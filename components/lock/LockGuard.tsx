@@ -1,7 +1,8 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type FocusEvent } from 'react-native';
 import type { OtpInputRef } from 'react-native-otp-entry';
 
+import { ModalContext } from '@/components/ui/ModalProvider';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectIsLocked } from '@/lib/store/lock/selectors';
 
@@ -12,7 +13,13 @@ import { useLockLifecycle } from './useLockLifecycle';
 export function LockGuard({ children }: { children: ReactNode }): ReactElement {
   const isLocked = useAppSelector(selectIsLocked);
   const pinInputRef = useRef<OtpInputRef>(null);
+  const isModalPresented = use(ModalContext).presentedId !== null;
   useLockLifecycle();
+
+  // A modal that is still closing holds the focus when the PIN field mounts.
+  useEffect(() => {
+    if (!isModalPresented) pinInputRef.current?.focus();
+  }, [isModalPresented]);
 
   // A hardware keyboard, or `autoFocus` on a linked screen, can move the focus below the overlay.
   function trapFocus(event: FocusEvent): void {

@@ -70,6 +70,7 @@ export function PinInput({
           // Remounting applies `autoFocus` again, which reopens the number pad after a block.
           key={String(isDisabled)}
           ref={inputRef}
+          type="numeric"
           numberOfDigits={length}
           disabled={isDisabled}
           autoFocus={!isDisabled}
@@ -114,7 +115,8 @@ const styles = StyleSheet.create({
   },
   focusedCell: { borderWidth: 2 },
   disabledCell: { borderColor: colors.border, backgroundColor: colors.inset },
-  dot: { ...textVariants.gauge, color: colors.text },
+  // The font's bullet sits below the middle of its line.
+  dot: { ...textVariants.gauge, top: -3, color: colors.text },
   // TalkBack skips a view with the library's opacity of 0.
-  input: { opacity: 0.02, color: 'transparent' },
+  input: { opacity: 0.02, color: 'transparent', outlineStyle: 'solid', outlineWidth: 0 },
 });

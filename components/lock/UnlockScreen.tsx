@@ -63,7 +63,7 @@ export function UnlockScreen({ record, inputRef }: Props): ReactElement {
       >
         <Mascot mood={isBlocked ? 'worried' : 'sleeping'} size={isShortScreen ? 120 : 184} />
         <AppText role="heading" variant="screenTitle" isCentered style={styles.title}>
-          {t('lock.unlock.title')}
+          {t(isBlocked ? 'lock.unlock.blockedTitle' : 'lock.unlock.title')}
         </AppText>
         <CurrentPinInput
           record={record}

@@ -15,6 +15,7 @@ export function useBlockCountdown(record: LockRecord): number {
 
   useEffect(() => {
     if (!isBlocked) return undefined;
+    void dispatch(refreshBlock());
     const timer = setInterval(() => {
       setLastTickAt(Date.now());
       void dispatch(refreshBlock());

@@ -18,8 +18,3 @@ export function compactDatabase(database: Database): void {
   // `run` would stop at the pragma's result row and leave the statement in progress.
   database.all(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }
-
-/** Whether a cloud copy outlives the deletion. The sync state is kept after a sign-out too. */
-export function hasSyncState(database: Database): boolean {
-  return database.select().from(schema.syncState).all().length > 0;
-}

@@ -11,6 +11,7 @@ export const lock = {
   },
   unlock: {
     title: 'Welcome back',
+    blockedTitle: 'Take a breath',
     instruction: 'Enter your PIN to wake Capi',
     promptTitle: 'Unlock Folga',
   },
@@ -28,7 +29,8 @@ export const lock = {
   },
   forgot: {
     title: 'Forgot PIN?',
-    message: 'Your PIN never leaves this phone, so nobody can look it up or reset it. Not even us.',
+    message:
+      'We never receive your PIN, so we can’t look it up or reset it. Here’s what you can do.',
     biometricsTitle: 'Get in with biometrics',
     biometricsMessage: 'Then choose a new PIN in Settings, under App lock. You lose nothing.',
     reinstallTitle: 'Reinstall Folga',
@@ -64,7 +66,7 @@ export const lock = {
     title: 'For your eyes only',
     message: 'Capi naps on your numbers until you come back.',
     timeoutTitle: 'A PIN or biometrics',
-    timeoutMessage: 'Asked when Folga opens and after a minute away',
+    timeoutMessage: 'On opening, and after a minute away',
     amountsTitle: 'Discreet reminders',
     amountsMessage: 'No amounts in notifications or the widget',
     switcherTitle: 'No peeking',
@@ -79,7 +81,7 @@ export const lock = {
     outsideSection: 'Outside the app',
     showAmounts: 'Show amounts',
     showAmountsDescription: 'In notifications and the widget',
-    outsideFootnote: 'Names and due dates always show there, even with the lock on.',
+    outsideFootnote: 'Names and due dates always show there.',
     remove: 'Turn off the lock',
     removed: 'The lock is off',
   },

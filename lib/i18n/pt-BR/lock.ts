@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const lock: typeof en.lock = {
   title: 'Bloqueio do app',
-  modes: { none: 'Desativado', pin: 'PIN', biometric: 'Biometria' },
+  modes: { none: 'Não', pin: 'PIN', biometric: 'Biometria' },
   saveFailed: 'Não deu para alterar o bloqueio. Ele continua como estava. Tente de novo.',
   pin: {
     label: 'PIN',
@@ -13,6 +13,7 @@ export const lock: typeof en.lock = {
   },
   unlock: {
     title: 'Que bom te ver',
+    blockedTitle: 'Uma pausinha',
     instruction: 'Digite seu PIN para acordar a Capi',
     promptTitle: 'Desbloquear o Folga',
   },
@@ -30,9 +31,9 @@ export const lock: typeof en.lock = {
   },
   forgot: {
     title: 'Esqueceu o PIN?',
-    message: 'Seu PIN não sai deste celular, então ninguém consegue ver ou redefinir. Nem a gente.',
+    message: 'A gente nunca recebe seu PIN, então não consegue ver nem redefinir.',
     biometricsTitle: 'Entre com a biometria',
-    biometricsMessage: 'Depois crie outro PIN em Ajustes, Bloqueio do app. Você não perde nada.',
+    biometricsMessage: 'Depois crie outro PIN em Ajustes. Você não perde nada.',
     reinstallTitle: 'Reinstale o Folga',
     reinstallMessage: 'Isso remove o PIN e apaga todos os dados do Folga neste celular.',
     restoreTitle: 'O backup estava ativado?',
@@ -40,7 +41,7 @@ export const lock: typeof en.lock = {
     back: 'Voltar para o PIN',
   },
   authentication: {
-    title: 'Confirme que é você',
+    title: 'É você mesmo?',
     instruction: 'Digite seu PIN atual',
   },
   setup: {
@@ -64,7 +65,7 @@ export const lock: typeof en.lock = {
   },
   intro: {
     title: 'Só você vê',
-    message: 'A Capi cochila em cima dos seus números até você voltar.',
+    message: 'A Capi guarda seus números até você voltar.',
     timeoutTitle: 'PIN ou biometria',
     timeoutMessage: 'Ao abrir o Folga e depois de um minuto fora',
     amountsTitle: 'Lembretes discretos',

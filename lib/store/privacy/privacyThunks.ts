@@ -1,4 +1,4 @@
-import { compactDatabase, deleteAllRows, hasSyncState } from '@/lib/database/erasure';
+import { compactDatabase, deleteAllRows } from '@/lib/database/erasure';
 import { i18n } from '@/lib/i18n';
 import { logFailure } from '@/lib/logging';
 
@@ -34,8 +34,4 @@ export function deleteAllData(): AppThunk<Promise<void>> {
       dispatch(showErrorToast(i18n.t('deleteAllData.compactionFailed')));
     }
   };
-}
-
-export function checkHasCloudCopy(): AppThunk<boolean> {
-  return (_, __, services) => hasSyncState(services.getDatabase());
 }
