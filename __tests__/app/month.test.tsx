@@ -39,7 +39,7 @@ describe('"Where it goes" sheet', () => {
   it('omits the installments row when none is owed', async () => {
     await renderApp('/month/2027-01', { fixture: { commitments: [buildCommitment()] } });
 
-    expect(screen.queryByText('Installments left')).toBeNull();
+    expect(screen.queryByText('Owed on installments')).toBeNull();
   });
 
   it('shows the income of the month', async () => {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { InstallmentProgressBar } from '@/components/occurrence/InstallmentProgressBar';
 import { AmountRow } from '@/components/ui/AmountRow';
@@ -38,11 +38,13 @@ export const CommitmentCard = memo(function CommitmentCard({
   const progress = getInstallmentProgress(plan, commitment);
   const amountCents = getCurrentPriceCents(commitment, plan.currentMonth);
 
+  function openEditor(): void {
+    Keyboard.dismiss();
+    router.navigate({ pathname: '/commitment/[id]', params: { id } });
+  }
+
   return (
-    <AppPressable
-      onPress={() => router.navigate({ pathname: '/commitment/[id]', params: { id } })}
-      style={[cardStyles.card, styles.card]}
-    >
+    <AppPressable onPress={openEditor} style={[cardStyles.card, styles.card]}>
       <AmountRow
         tile={isFinished ? { ...typeIcons[type], tone: tones.slate } : typeIcons[type]}
         title={name}

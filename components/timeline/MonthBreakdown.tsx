@@ -50,7 +50,7 @@ export function MonthBreakdown({ plan, month }: { plan: Plan; month: Month }): R
               ? t('dashboard.addIncome')
               : formatMoney(summary.incomeCents)
           }
-          onPress={() => router.replace({ pathname: '/income', params: { month } })}
+          onPress={() => router.replace('/income')}
         />
         {debtCents > 0 && (
           <ListRow

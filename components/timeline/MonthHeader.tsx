@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import { colors, getBandTone } from '@/constants/colors';
 import { GUTTER, spacing } from '@/constants/layout';
 import { capitalizeText } from '@/lib/i18n/dateFormatter';
@@ -23,7 +24,8 @@ interface Props {
 
 export function MonthHeader({ projection, isStickyCopy }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatMonth } = useFormatter();
+  const { formatMoney, formatMonth, formatShortMonth } = useFormatter();
+  const formatTitle = useIsCompact() ? formatShortMonth : formatMonth;
   const { month, committedCents, unpaidCents, isFullyPaid, percent, band } = projection;
   const tone = getBandTone(band);
 
@@ -42,7 +44,7 @@ export function MonthHeader({ projection, isStickyCopy }: Props): ReactElement {
       >
         <View style={styles.line}>
           <AppText role="heading" variant="heading">
-            {capitalizeText(formatMonth(month))}
+            {capitalizeText(formatTitle(month))}
           </AppText>
           <View style={styles.figures}>
             <AppText isBold>{formatMoney(committedCents)}</AppText>
