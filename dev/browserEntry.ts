@@ -37,6 +37,17 @@ function readPreviewParams(): PreviewParams {
   return params;
 }
 
+/**
+ * A phone keeps the layout of a covered screen. The web stack removes it, and a list that then
+ * measures no height renders every row.
+ */
+function preserveCoveredScreenLayout(): void {
+  const style = document.createElement('style');
+  style.textContent =
+    '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }';
+  document.head.append(style);
+}
+
 async function startPreview(): Promise<void> {
   const { fixture, premium, apiUrl, ...switches } = readPreviewParams();
   // A fixture replaces the data once, so that a reload keeps what was entered since.
@@ -59,6 +70,7 @@ async function startPreview(): Promise<void> {
   // The switches apply last, because one that makes storage fail would also fail this setup.
   Object.assign(scenario, switches);
   window.folga = { scenario, services, saveDatabase, createWidgetElement };
+  preserveCoveredScreenLayout();
   registerApp(services);
 }
 
