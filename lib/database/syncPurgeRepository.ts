@@ -4,12 +4,13 @@ import { DAY_MS } from '@/lib/planning/date';
 
 import type { Database } from './database';
 import { commitments, occurrences, profiles } from './schema';
-import { RECORD_TABLES } from './syncQueueRepository';
+import { buildIdFilter, RECORD_TABLES } from './syncQueueRepository';
 
 const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
 
 export function purgeRecords(database: Database, ids: string[]): void {
-  for (const table of RECORD_TABLES) database.delete(table).where(inArray(table.id, ids)).run();
+  if (ids.length === 0) return;
+  for (const table of RECORD_TABLES) database.delete(table).where(buildIdFilter(table, ids)).run();
 }
 
 export function purgeAllRecords(database: Database): void {

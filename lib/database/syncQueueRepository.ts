@@ -1,9 +1,9 @@
-import { count, eq, inArray } from 'drizzle-orm';
+import { count, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { RecordSet } from '@/lib/planning/records';
 
 import type { Database } from './database';
-import { getRecordColumns } from './recordRepository';
+import { getRecordColumns, type RecordTable } from './recordRepository';
 import { commitments, occurrences, profiles, type SyncStatus } from './schema';
 
 export const RECORD_TABLES = [profiles, commitments, occurrences];
@@ -11,6 +11,11 @@ export const RECORD_TABLES = [profiles, commitments, occurrences];
 export interface RowVersion {
   updatedAt: number;
   syncStatus: SyncStatus;
+}
+
+/** Binds one JSON parameter. `inArray` binds one for each id, which takes longer than the query. */
+export function buildIdFilter(table: RecordTable, ids: string[]): SQL {
+  return sql`${table.id} in (select value from json_each(${JSON.stringify(ids)}))`;
 }
 
 /** Reads at most `limit` dirty records, parents first. */
@@ -37,7 +42,13 @@ export function readDirtyRecords(database: Database, limit: number): RecordSet {
 }
 
 export function hasDirtyRecords(database: Database): boolean {
-  return Object.values(readDirtyRecords(database, 1)).flat().length > 0;
+  return RECORD_TABLES.some((table) => {
+    const query = database
+      .select({ id: table.id })
+      .from(table)
+      .where(eq(table.syncStatus, 'dirty'));
+    return query.limit(1).all().length > 0;
+  });
 }
 
 export function countDirtyRecords(database: Database): number {
@@ -82,7 +93,7 @@ export function readRowVersions(database: Database, ids: string[]): Map<string, 
     database
       .select({ id: table.id, updatedAt: table.updatedAt, syncStatus: table.syncStatus })
       .from(table)
-      .where(inArray(table.id, ids))
+      .where(buildIdFilter(table, ids))
       .all(),
   );
   return new Map(rows.map((row) => [row.id, row]));
@@ -93,8 +104,9 @@ export function updateRowVersions(
   ids: string[],
   changes: Partial<RowVersion>,
 ): void {
+  if (ids.length === 0) return;
   for (const table of RECORD_TABLES) {
-    database.update(table).set(changes).where(inArray(table.id, ids)).run();
+    database.update(table).set(changes).where(buildIdFilter(table, ids)).run();
   }
 }
 

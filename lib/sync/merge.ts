@@ -13,6 +13,7 @@ import { listIds, toRecordSet } from './syncRecords';
 
 /** Stores each of `records` that wins over its local row, and returns those. */
 export function mergePulledRecords(database: Database, records: SyncRecord[]): SyncRecord[] {
+  if (records.length === 0) return [];
   const localVersions = readRowVersions(database, listIds(records));
   const winners = records.filter((record) =>
     winsOverLocalRow(record, localVersions.get(record.id)),
