@@ -5,6 +5,7 @@ import { openPaywall } from '@/components/premium/premiumNavigation';
 import { AccountChoiceScreen } from '@/components/sync/AccountChoiceScreen';
 import { AccountSection } from '@/components/sync/AccountSection';
 import { BackupSection } from '@/components/sync/BackupSection';
+import { RejectedBanner } from '@/components/sync/RejectedBanner';
 import { SyncOffScreen } from '@/components/sync/SyncOffScreen';
 import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
 import { Button } from '@/components/ui/Button';
@@ -36,6 +37,7 @@ export default function SyncScreen(): ReactElement {
   return (
     <StackScreen title={t('sync.title')} footer={footer}>
       <SyncStatusCard phase={phase} />
+      <RejectedBanner />
       <BackupSection />
       <AccountSection />
     </StackScreen>

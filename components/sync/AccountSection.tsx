@@ -24,8 +24,8 @@ export function AccountSection(): ReactElement {
       <ListGroup title={t('title')}>
         {session && (
           <ListRow
-            label={session.email}
-            description={t('provider')}
+            label={t('provider')}
+            description={session.email}
             tile={{ icon: 'logo-google', tone: tones.blue }}
           />
         )}

@@ -62,7 +62,9 @@ export function BackupRow({ backup, onRestoreEnd }: Props): ReactElement {
         mood="neutral"
         title={t('sync.backups.restoreTitle')}
         message={t('sync.backups.restoreMessage', { time, contents })}
-        actions={[{ label: t('sync.backups.restore'), onPress: () => void requestRestore() }]}
+        actions={[
+          { label: t('sync.backups.confirmRestore'), onPress: () => void requestRestore() },
+        ]}
       />
     </>
   );

@@ -37,7 +37,7 @@ export function BackupSection(): ReactElement {
         <ListRow
           label={t(isRunning ? 'sync.backups.creating' : 'sync.backups.create')}
           tile={{ icon: 'cloud-upload', tone: tones.green }}
-          accessory={isRunning && <RowSpinner />}
+          accessory={isRunning ? <RowSpinner /> : undefined}
           onPress={isRunning ? undefined : () => void requestBackup()}
         />
       )}

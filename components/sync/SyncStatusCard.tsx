@@ -13,6 +13,7 @@ import type { Mood } from '@/lib/mascot/artwork';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectSync, selectSyncFailure, type SyncPhase } from '@/lib/store/sync/syncSelectors';
 import { MAX_BATCH_SIZE } from '@/lib/sync/apiTypes';
+import { isSubscriptionFailure } from '@/lib/sync/errors';
 
 import { SyncProgress } from './SyncProgress';
 import { useLastSyncText } from './syncTimeText';
@@ -67,6 +68,11 @@ export function SyncStatusCard({ phase }: { phase: StatusPhase }): ReactElement 
       {failure !== null && phase !== 'syncing' && (
         <View role="alert" style={styles.detail}>
           <AppText>{t(`sync.failure.${failure}`)}</AppText>
+          {!isSubscriptionFailure(failure) && (
+            <AppText variant="secondary" color={colors.textSecondary}>
+              {t('sync.willRetry')}
+            </AppText>
+          )}
         </View>
       )}
     </GradientCard>

@@ -9,6 +9,7 @@ export const sync = {
   uploading: 'Sent {{sentCount, number}} of {{totalCount, number}} items',
   downloading: 'Received {{receivedCount, number}} items so far',
   keepUsing: 'You can keep using Folga meanwhile.',
+  willRetry: 'Folga will try again on its own.',
   time: {
     today: 'today',
     yesterday: 'yesterday',
@@ -91,7 +92,7 @@ export const sync = {
     loading: 'Loading backups…',
     empty: 'No backups yet',
     loadFailed: 'Couldn’t load your backups',
-    needsSync: 'Backups show here once sync is working',
+    needsSync: 'Available after the next sync',
     showAll: 'Show all {{count}}',
     kind: { daily: 'Automatic', manual: 'Made by you', before_restore: 'Before a restore' },
     commitments_zero: 'No commitments',
@@ -100,7 +101,8 @@ export const sync = {
     restore: 'Restore',
     restoreTitle: 'Restore this backup?',
     restoreMessage:
-      '{{time}} · {{contents}}\nAll your devices go back to that moment. What you have now is backed up first, so you can undo this.',
+      '{{time}} · {{contents}}\n\nAll your devices go back to that moment. What you have now is backed up first, so you can undo this.',
+    confirmRestore: 'Restore backup',
     restoring: 'Restoring…',
     restored: 'Backup restored',
   },
@@ -118,7 +120,7 @@ export const sync = {
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
     deleteMessage:
-      'Erases your cloud copy and backups for good. This phone keeps its data.\nThis doesn’t cancel Premium: to stop paying, cancel it in Google Play or the App Store.',
+      'Erases your cloud copy and backups for good. This phone keeps its data.\n\nThis doesn’t cancel Premium: to stop paying, cancel it in Google Play or the App Store.',
     confirmDelete: 'Delete for good',
     deleting: 'Deleting account…',
     deleted: 'Account deleted',

@@ -11,6 +11,7 @@ export const sync: typeof en.sync = {
   uploading: '{{sentCount, number}} de {{totalCount, number}} itens enviados',
   downloading: '{{receivedCount, number}} itens recebidos até agora',
   keepUsing: 'Pode continuar usando o Folga enquanto isso.',
+  willRetry: 'O Folga vai tentar de novo sozinho.',
   time: {
     today: 'hoje',
     yesterday: 'ontem',
@@ -93,7 +94,7 @@ export const sync: typeof en.sync = {
     loading: 'Carregando backups…',
     empty: 'Nenhum backup ainda',
     loadFailed: 'Não deu para carregar os backups',
-    needsSync: 'Os backups aparecem aqui depois de sincronizar',
+    needsSync: 'Disponíveis após sincronizar',
     showAll: 'Ver todos os {{count}}',
     kind: { daily: 'Automático', manual: 'Feito por você', before_restore: 'Antes de restaurar' },
     commitments_zero: 'Nenhum compromisso',
@@ -102,7 +103,8 @@ export const sync: typeof en.sync = {
     restore: 'Restaurar',
     restoreTitle: 'Restaurar este backup?',
     restoreMessage:
-      '{{time}} · {{contents}}\nTodos os seus aparelhos voltam para esse momento. Antes, fazemos um backup de como está agora, para você poder desfazer.',
+      '{{time}} · {{contents}}\n\nTodos os seus aparelhos voltam para esse momento. Antes, fazemos um backup de como está agora, para você poder desfazer.',
+    confirmRestore: 'Restaurar backup',
     restoring: 'Restaurando…',
     restored: 'Backup restaurado',
   },
@@ -120,7 +122,7 @@ export const sync: typeof en.sync = {
     delete: 'Excluir conta',
     deleteTitle: 'Excluir sua conta?',
     deleteMessage:
-      'Apaga de vez a cópia na nuvem e os backups. Os dados deste celular ficam.\nIsso não cancela o Premium: para parar de pagar, cancele no Google Play ou na App Store.',
+      'Apaga de vez a cópia na nuvem e os backups. Os dados deste celular ficam.\n\nIsso não cancela o Premium: para parar de pagar, cancele no Google Play ou na App Store.',
     confirmDelete: 'Excluir de vez',
     deleting: 'Excluindo a conta…',
     deleted: 'Conta excluída',

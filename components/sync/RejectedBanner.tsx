@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { tones } from '@/constants/colors';
+import { useAppSelector } from '@/lib/store/hooks';
+import { selectSync } from '@/lib/store/sync/syncSelectors';
+
+const MAX_NAME_COUNT = 3;
+
+export function RejectedBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { rejectedNames } = useAppSelector(selectSync);
+  if (rejectedNames.length === 0) return null;
+
+  return (
+    <Banner
+      icon="warning"
+      tone={tones.yellow}
+      title={t('sync.rejected.title', { count: rejectedNames.length })}
+      message={t('sync.rejected.message', {
+        names: rejectedNames.slice(0, MAX_NAME_COUNT).join(', '),
+      })}
+    />
+  );
+}
