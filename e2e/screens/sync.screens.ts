@@ -3,6 +3,7 @@ import { DAY_MS } from '@/lib/planning/date';
 
 import type { AppDriver } from '../support/AppDriver';
 import { captureScreen } from '../support/captureScreen';
+import { waitUntilSynced } from '../support/sync';
 
 const SIGN_IN = {
   fixture: 'household',
@@ -34,7 +35,7 @@ function startSignIn(app: AppDriver) {
 
 async function completeSignIn(app: AppDriver) {
   await startSignIn(app);
-  await app.getText(app.t('sync.phase.synced')).waitFor();
+  await waitUntilSynced(app);
 }
 
 async function createBackups(app: AppDriver) {
@@ -105,6 +106,18 @@ captureScreen('sync-failed', SIGN_IN, async (app) => {
   await setNetworkSwitches(app, { refusalStatus: 503 });
   await app.pressButton(app.t('sync.syncNow'));
   await app.getText(app.t('sync.phase.failed')).waitFor();
+});
+
+captureScreen('sync-rejected', { ...SIGN_IN, fixture: 'extreme' }, async (app) => {
+  await setNetworkSwitches(app, { latencyMs: 500 });
+  await startSignIn(app);
+  await app.getText(app.t('sync.phase.syncing')).waitFor();
+  const handle = await getNetwork(app);
+  await handle.evaluate(({ server }) => {
+    const [account] = server.accountsByEmail.values();
+    account.pushRecord = () => ({ status: 'rejected', code: 'record_limit_reached', message: '' });
+  });
+  await waitUntilSynced(app);
 });
 
 captureScreen('sync-paused', SIGN_IN, async (app) => {
