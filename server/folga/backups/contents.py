@@ -1,8 +1,8 @@
 from dataclasses import dataclass
 from pathlib import Path
-from uuid import UUID
 
 from folga.backups.files import read_backup_file
+from folga.sync.payloads import RecordId
 from folga.sync.records import SyncRecord
 
 
@@ -10,8 +10,8 @@ from folga.sync.records import SyncRecord
 class LiveContents:
     """The profiles and commitments of a backup that are live and have only live ancestors."""
 
-    profile_ids: set[UUID]
-    commitment_ids: set[UUID]
+    profile_ids: set[RecordId]
+    commitment_ids: set[RecordId]
 
     def __contains__(self, record: SyncRecord) -> bool:
         if record.type == "profile":
@@ -24,8 +24,8 @@ class LiveContents:
 
 
 async def read_live_contents(backup_path: Path) -> LiveContents:
-    profile_ids: set[UUID] = set()
-    profile_id_by_commitment_id: dict[UUID, UUID] = {}
+    profile_ids: set[RecordId] = set()
+    profile_id_by_commitment_id: dict[RecordId, RecordId] = {}
     async for page in read_backup_file(backup_path):
         live_records = [record for record in page if record.is_live]
         for record in live_records:

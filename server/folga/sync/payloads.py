@@ -2,7 +2,6 @@
 
 from datetime import date
 from typing import Annotated, Literal, Self
-from uuid import UUID
 
 from pydantic import AfterValidator, Field, StrictBool, StrictInt, model_validator
 
@@ -17,6 +16,13 @@ def validate_calendar_date(value: str) -> str:
     return date.fromisoformat(value).isoformat()
 
 
+# Text rather than UUID: devices compare ids as text, so another spelling must not be normalized.
+RecordId = Annotated[
+    str,
+    Field(
+        pattern=r"^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$", json_schema_extra={"format": "uuid"}
+    ),
+]
 Month = Annotated[str, Field(pattern=r"^[0-9]{4}-(0[1-9]|1[0-2])$")]
 # Not pydantic's date type, which also accepts numbers and datetimes.
 CalendarDate = Annotated[
@@ -50,7 +56,7 @@ class ProfilePayload(ApiModel):
 
 
 class CommitmentPayload(ApiModel):
-    profile_id: UUID
+    profile_id: RecordId
     name: StorableText = Field(min_length=1, max_length=60)
     type: Literal["recurring", "installment", "oneoff", "variable"]
     amount_cents: PositiveCents
@@ -96,7 +102,7 @@ class CommitmentPayload(ApiModel):
 
 
 class OccurrencePayload(ApiModel):
-    commitment_id: UUID
+    commitment_id: RecordId
     month: Month
     status: Literal["pending", "paid", "skipped"] | None
     override_amount_cents: NonNegativeCents | None

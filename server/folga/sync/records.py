@@ -1,18 +1,17 @@
 from typing import Annotated, Literal, Self
-from uuid import UUID
 
 from pydantic import ConfigDict, Field, StrictBool, TypeAdapter, model_validator
 from typing_extensions import TypeAliasType
 
 from folga.schemas import ApiModel, TimestampMs
-from folga.sync.payloads import CommitmentPayload, OccurrencePayload, ProfilePayload
+from folga.sync.payloads import CommitmentPayload, OccurrencePayload, ProfilePayload, RecordId
 
-RecordKey = tuple[str, UUID]
+RecordKey = tuple[str, RecordId]
 
 
 class BaseRecord(ApiModel):
     type: str
-    id: UUID
+    id: RecordId
     updated_at: TimestampMs
     deleted_at: TimestampMs | None
     is_purged: StrictBool

@@ -39,7 +39,7 @@ UPSERT_RECORDS = text("""
         tombstone_received_at = excluded.tombstone_received_at
     WHERE (excluded.is_purged, excluded.updated_at) > (stored.is_purged, stored.updated_at)
     -- xmax is 0 on a row that this statement inserted rather than updated.
-    RETURNING type, id, revision, xmax = 0 AS is_inserted
+    RETURNING type, CAST(id AS text), revision, xmax = 0 AS is_inserted
 """)
 
 
@@ -67,10 +67,10 @@ async def write_records(
             "records": record_list_adapter.dump_json(records).decode(),
         },
     )
-    written_rows = result.all()
-    account.revision = max((row.revision for row in written_rows), default=account.revision)
-    account.record_count += sum(row.is_inserted for row in written_rows)
-    return {(row.type, row.id) for row in written_rows}
+    rows = result.all()
+    account.revision = max((row.revision for row in rows), default=account.revision)
+    account.record_count += sum(row.is_inserted for row in rows)
+    return {(row.type, row.id) for row in rows}
 
 
 async def read_records(

@@ -35,6 +35,7 @@ INVALID_RECORDS = {
     "not an object": 7,
     "unknown type": build_profile() | {"type": "settings"},
     "id not a UUID": build_profile("profile-1"),
+    "upper-case id": build_profile("AAAAAAAA-1111-4111-8111-111111111111"),
     "negative updatedAt": build_profile(updated_at=-1),
     "deletedAt past 64 bits": build_profile(deleted_at=2**63),
     "null payload": build_profile() | {"payload": None},
