@@ -9,9 +9,6 @@ export type RecordTable = typeof profiles | typeof commitments | typeof occurren
 
 type TableRecord<Table extends RecordTable> = Omit<Table['$inferSelect'], 'syncStatus'>;
 
-/** Keeps a statement well below SQLite's limit of 32,766 variables. */
-const UPSERT_BATCH_SIZE = 500;
-
 /** Returns the columns of `table` that make up its domain record. */
 export function getRecordColumns<Table extends RecordTable>(
   table: Table,
@@ -80,26 +77,28 @@ function assignUpdatedAt<Row extends { id: string; updatedAt: number }>(
   });
 }
 
+/** Binds `records` as one JSON parameter: binding each field takes longer than writing the rows. */
 function upsertRows<Table extends RecordTable>(
   database: Database,
   table: Table,
   records: TableRecord<Table>[],
   syncStatus: SyncStatus,
 ): void {
-  const incomingValues = Object.fromEntries(
-    Object.entries(getTableColumns(table)).map(([key, column]) => [
-      key,
-      sql`excluded.${sql.identifier(column.name)}`,
-    ]),
+  if (records.length === 0) return;
+
+  const columns = Object.entries(getTableColumns(table));
+  const fields = sql.join(
+    columns.map(([key]) => sql`value ->> ${key}`),
+    sql`, `,
   );
-  for (let offset = 0; offset < records.length; offset += UPSERT_BATCH_SIZE) {
-    const rows = records
-      .slice(offset, offset + UPSERT_BATCH_SIZE)
-      .map((record) => ({ ...record, syncStatus }));
-    database
-      .insert<RecordTable>(table)
-      .values(rows as RecordTable['$inferInsert'][])
-      .onConflictDoUpdate({ target: table.id, set: incomingValues })
-      .run();
-  }
+  const incomingValues = Object.fromEntries(
+    columns.map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
+  );
+  const rowsJson = JSON.stringify(records.map((record) => ({ ...record, syncStatus })));
+  database
+    .insert<RecordTable>(table)
+    // Without a WHERE clause, SQLite would read ON CONFLICT as the start of a join condition.
+    .select(sql`select ${fields} from json_each(${rowsJson}) where true`)
+    .onConflictDoUpdate({ target: table.id, set: incomingValues })
+    .run();
 }
