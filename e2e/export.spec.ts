@@ -10,7 +10,6 @@ import { buyPremium } from './support/paywall';
 import { expect, test } from './support/test';
 import { getMonthHeader } from './support/timeline';
 
-
 const HOUSEHOLD: OpenOptions = { fixture: 'household', isPremium: true };
 const SPECIAL_NAMES = ['TV 55", sala; quarto', 'Condomínio', '=1+1', '<b>x</b>'];
 /** January to March, with Streaming (R$55.90) skipped in February. */

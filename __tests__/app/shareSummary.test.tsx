@@ -54,6 +54,15 @@ describe('Share summary', () => {
     expect(screen.getByRole('switch', { name: /Percents only/ })).toBeChecked();
   });
 
+  it('disables sharing when "Percents only" is on without an income', async () => {
+    const { store } = await renderApp('/settings', { fixture: 'noIncome', isPremium: true });
+    await act(async () => store.dispatch(settingsChanged({ areAmountsHidden: true })));
+
+    await pressControl('button', /Share summary/);
+
+    expect(screen.getByRole('button', { name: 'Share image' })).toBeDisabled();
+  });
+
   it('shares the card as an image', async () => {
     const { services } = await renderSummary();
 

@@ -23,7 +23,7 @@ interface Props {
 export function SummaryCard({ summary, ref }: Props): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
-  const mascotSize = isCompact ? 88 : 116;
+  const mascotSize = isCompact ? 88 : 112;
   const finalBand = summary.rows.at(-1)?.band ?? 'green';
   return (
     <View style={styles.frame}>
@@ -32,7 +32,7 @@ export function SummaryCard({ summary, ref }: Props): ReactElement {
           gradient={gradients.welcome}
           style={[styles.card, isCompact && styles.compactCard]}
         >
-          <View style={styles.header}>
+          <View style={[styles.header, !isCompact && styles.wideHeader]}>
             <View style={styles.titles}>
               <AppText role="heading" variant={isCompact ? 'title' : 'screenTitle'}>
                 {summary.heading}
@@ -89,6 +89,8 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingHorizontal: spacing.xl, borderRadius: 0, borderWidth: 0 },
   compactCard: { paddingHorizontal: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center' },
+  // The mascot's blank margin overlaps the padding, which keeps the Portuguese heading on two lines.
+  wideHeader: { marginRight: -spacing.md },
   titles: { flex: 1 },
   rows: {
     paddingHorizontal: LIST_PADDING,

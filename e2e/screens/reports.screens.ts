@@ -39,6 +39,6 @@ captureScreen('summary-percents-only', SUMMARY, async (app) => {
 captureScreen('summary-no-income', { ...SUMMARY, fixture: 'noIncome' });
 captureScreen('summary-extreme', { ...SUMMARY, fixture: 'extreme' });
 captureScreen('summary-failed', { ...SUMMARY, sharing: 'fail' }, (app) =>
-  app.pressButton(app.t('reports.summary.shareImage')),
+  app.pressButton(new RegExp(app.t('reports.summary.image'), 'i')),
 );
 captureScreen('summary-empty', { ...SUMMARY, fixture: 'empty' });
