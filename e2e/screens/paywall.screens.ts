@@ -17,3 +17,11 @@ captureScreen('paywall-nothing-to-restore', PAYWALL, (app) =>
 );
 captureScreen('paywall-success', PAYWALL, pressSubscribe);
 captureScreen('paywall-already-premium', { ...PAYWALL, isPremium: true });
+captureScreen('legal-terms', { ...PAYWALL, path: '/terms' });
+captureScreen('legal-privacy', { ...PAYWALL, path: '/privacy' });
+
+const SETTINGS = { fixture: 'household', path: '/settings' } as const;
+
+captureScreen('premium-card-free', SETTINGS);
+captureScreen('premium-card-active', { ...SETTINGS, isPremium: true });
+captureScreen('premium-card-lapsed', { ...SETTINGS, isPremium: true, subscription: 'lapsed' });

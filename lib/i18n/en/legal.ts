@@ -30,7 +30,7 @@ export const legal = {
     ],
   },
   privacy: {
-    title: 'Privacy',
+    title: 'Privacy policy',
     summary: 'Folga sends your numbers nowhere unless you turn on sync or share them.',
     sections: [
       {

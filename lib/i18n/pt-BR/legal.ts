@@ -33,7 +33,7 @@ export const legal: typeof en.legal = {
     ],
   },
   privacy: {
-    title: 'Privacidade',
+    title: 'Política de privacidade',
     summary: 'O Folga só envia os seus números se você ativar a sincronização ou compartilhar.',
     sections: [
       {
