@@ -1,6 +1,9 @@
 import { completeOnboarding, showNextIntroCard } from './support/onboarding';
 import { expect, test } from './support/test';
 
+// The carousel settles through its animation, which the other tests turn off.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 test('the three cards lead to the income step', async ({ app }) => {
   await app.openApp();
 
@@ -13,11 +16,17 @@ test('the three cards lead to the income step', async ({ app }) => {
 
 test('a swipe shows the next card', async ({ app, page }) => {
   await app.openApp();
+  // The carousel pages by release velocity, so the test sets the time between pointer moves.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
 
   await page.mouse.move(340, 300);
   await page.mouse.down();
-  await page.mouse.move(40, 300, { steps: 10 });
+  for (const x of [300, 260, 220, 180, 140]) {
+    await page.clock.runFor(16);
+    await page.mouse.move(x, 300);
+  }
   await page.mouse.up();
+  await page.clock.resume();
 
   await expect(app.getControl('heading', 'Know what fits before you buy')).toBeInViewport();
 });

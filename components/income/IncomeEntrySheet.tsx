@@ -30,7 +30,7 @@ export function IncomeEntrySheet({ entry, onClosed }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectActiveProfile);
-  const { describePeriod, formatEntryTitle } = useIncomeText();
+  const { describePeriod } = useIncomeText();
   const field = useAmountField(normalizeIncomeCents(entry.amountCents), 0);
   const [isSaved, setIsSaved] = useState(false);
   const period =
@@ -48,7 +48,7 @@ export function IncomeEntrySheet({ entry, onClosed }: Props): ReactElement {
 
   return (
     <FormSheet
-      title={formatEntryTitle(entry)}
+      title={t(`income.sheetTitles.${entry.kind}`)}
       subtitle={describePeriod(period)}
       tile={INCOME_ICONS[entry.kind]}
       isDirty={field.isDirty}

@@ -61,7 +61,7 @@ export function PaywallLayout({
         </View>
         {children}
       </ScrollView>
-      <Footer>{footer}</Footer>
+      <Footer style={styles.footer}>{footer}</Footer>
     </View>
   );
 }
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: 380 },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   // The mascot rises between the header's controls and must not take their touches.
   hero: { alignItems: 'center', marginTop: -spacing.xxl, pointerEvents: 'box-none' },
 });

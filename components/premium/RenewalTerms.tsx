@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 
-/** Both stores require these beside the purchase button. */
+/** Both stores require these beside the purchase button. Above it, they also keep it clear of toasts. */
 export function RenewalTerms(): ReactElement {
   const { t } = useTranslation();
   return (

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: LIST_PADDING, borderWidth: 2 },
   active: { borderColor: colors.selected },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  besideEditButton: { marginRight: MIN_TOUCH_SIZE + spacing.sm },
+  besideEditButton: { alignItems: 'flex-start', marginRight: MIN_TOUCH_SIZE + spacing.sm },
   editButton: { position: 'absolute', top: spacing.lg, right: spacing.lg },
   texts: { flex: 1 },
   figures: { gap: spacing.sm },

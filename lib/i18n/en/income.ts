@@ -23,6 +23,11 @@ export const income = {
     change: 'From {{month}}',
     override: 'In {{month}}',
   },
+  sheetTitles: {
+    base: 'Starting income',
+    change: 'New income',
+    override: 'One month’s income',
+  },
   lockedAmount: 'See it with Premium',
   addTitle: 'When it changes',
   add: {

@@ -7,8 +7,7 @@ export const profiles: typeof en.profiles = {
   committed: '{{committed}} comprometidos em {{month}}',
   committedOfIncome: '{{committed}} de {{income}} em {{month}}',
   invitationTitle: 'Cuida das contas de mais alguém?',
-  invitationMessage:
-    'Crie um perfil para a família, seus pais ou seu negócio, com renda e contas separadas.',
+  invitationMessage: 'Crie um perfil para a família ou o seu negócio, com renda e contas à parte.',
   footnote:
     'Cada perfil tem seus compromissos, sua renda e sua moeda. Os lembretes valem para todos.',
   switcher: 'Trocar de perfil, agora {{name}}',
