@@ -10,7 +10,7 @@ import type { WidgetSummary } from '@/lib/services/widget';
 
 const DASHBOARD_URI = 'folga:///';
 const MIN_WIDTH_FOR_DUE_AMOUNT = 230;
-/** Nunito's digits are 0.6 em wide, and its percent sign is as wide as this many more. */
+/** Metrics of Nunito, whose percent sign is wider than a digit. */
 const DIGIT_WIDTH_EM = 0.6;
 const PERCENT_SIGN_EXTRA_DIGITS = 0.7;
 

@@ -96,15 +96,15 @@ async function updateScheduledReminders(
 
 /** Replaces the scheduled notification that has the same id. */
 async function scheduleReminder(reminder: Reminder): Promise<void> {
-  const { id, title, body, ...data } = reminder;
+  const { id, title, body, hasMarkPaidAction, ...payload } = reminder;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: {
       title,
       body,
-      data,
+      data: payload,
       sound: true,
-      ...(reminder.hasMarkPaidAction && { categoryIdentifier: PAYABLE_CATEGORY_ID }),
+      ...(hasMarkPaidAction && { categoryIdentifier: PAYABLE_CATEGORY_ID }),
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -131,7 +131,7 @@ function matchesReminder(
     identifier === reminder.id &&
     content.title === reminder.title &&
     content.body === reminder.body &&
-    content.data?.hasMarkPaidAction === reminder.hasMarkPaidAction
+    Boolean(content.categoryIdentifier) === reminder.hasMarkPaidAction
   );
 }
 

@@ -9,7 +9,7 @@ export const reminders: typeof en.reminders = {
     denied: 'Abrir ajustes do celular',
   },
   deniedHint:
-    'Nos ajustes do celular, abra Notificações e ative as do Folga. Os lembretes recomeçam quando você voltar.',
+    'Nos ajustes do celular, ative as notificações do Folga. Os lembretes recomeçam quando você voltar.',
   actionFailed: 'O celular não respondeu. Tente de novo.',
   notification: {
     due: '{{name}} vence {{when}}',
@@ -33,7 +33,7 @@ export const reminders: typeof en.reminders = {
     offTitle: 'Lembretes desativados',
     granted: 'Em cada compromisso, você escolhe quantos dias antes quer o aviso.',
     undetermined: 'Receba um aviso antes de cada vencimento.',
-    denied: 'Permita as notificações do Folga para saber antes de uma conta vencer.',
+    denied: 'Permita as notificações para saber de cada vencimento.',
   },
   failure: {
     title: 'Lembretes não atualizados',
