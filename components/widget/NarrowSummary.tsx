@@ -4,7 +4,6 @@ import { FlexWidget } from 'react-native-android-widget';
 import { colors, tones } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { textVariants } from '@/constants/typography';
-import type { WidgetSummary } from '@/lib/services/widget';
 
 import {
   fitFontSize,
@@ -13,7 +12,7 @@ import {
   PercentBar,
   WidgetMascot,
   WidgetText,
-  type WidgetSize,
+  type SummaryProps,
 } from './widgetParts';
 
 const NEXT_DUE_HEIGHT = 28;
@@ -24,12 +23,7 @@ const MIN_FULL_LAYOUT_HEIGHT = 116;
 /** The height of everything below the headline, with and without the caption and the bar. */
 const BODY_HEIGHTS = { full: 84, short: 54 };
 
-interface Props {
-  summary: WidgetSummary;
-  size: WidgetSize;
-}
-
-export function NarrowSummary({ summary, size: { width, height } }: Props): ReactElement {
+export function NarrowSummary({ summary, size: { width, height } }: SummaryProps): ReactElement {
   const { caption, detail, percent, band } = summary;
   const isFullLayout = height >= MIN_FULL_LAYOUT_HEIGHT;
   const headlineHeight = height - BODY_HEIGHTS[isFullLayout ? 'full' : 'short'];
@@ -76,7 +70,7 @@ export function NarrowSummary({ summary, size: { width, height } }: Props): Reac
   );
 }
 
-function Headline({ summary: { headline, band }, size }: Props): ReactElement {
+function Headline({ summary: { headline, band }, size }: SummaryProps): ReactElement {
   const singleLineFontSize = Math.min(size.height / LINE_HEIGHT_EM, textVariants.gauge.fontSize);
   if (band === null) {
     const fontSize = Math.min(singleLineFontSize / 2, textVariants.secondary.fontSize);

@@ -4,7 +4,6 @@ import { FlexWidget } from 'react-native-android-widget';
 import { colors, getBandTone } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { textVariants } from '@/constants/typography';
-import type { WidgetSummary } from '@/lib/services/widget';
 
 import {
   fitFontSize,
@@ -13,7 +12,7 @@ import {
   PercentBar,
   WidgetMascot,
   WidgetText,
-  type WidgetSize,
+  type SummaryProps,
 } from './widgetParts';
 
 const MAX_NEXT_DUE_HEIGHT = 44;
@@ -22,12 +21,7 @@ const MASCOT_WIDTH_RATIO = 0.26;
 const PERCENT_WIDTH_RATIO = 0.38;
 const BAR_HEIGHT = 10;
 
-interface Props {
-  summary: WidgetSummary;
-  size: WidgetSize;
-}
-
-export function WideSummary({ summary, size: { width, height } }: Props): ReactElement {
+export function WideSummary({ summary, size: { width, height } }: SummaryProps): ReactElement {
   const nextDueHeight = Math.min(height * NEXT_DUE_HEIGHT_RATIO, MAX_NEXT_DUE_HEIGHT);
   const figuresHeight = height - nextDueHeight - spacing.xs;
   const mascotSize = Math.min(figuresHeight, width * MASCOT_WIDTH_RATIO);
@@ -61,7 +55,7 @@ export function WideSummary({ summary, size: { width, height } }: Props): ReactE
   );
 }
 
-function PercentFigures({ summary, size }: Props): ReactElement {
+function PercentFigures({ summary, size }: SummaryProps): ReactElement {
   const { headline, caption, detail, band } = summary;
   const percentWidth = size.width * PERCENT_WIDTH_RATIO;
   const detailWidth = size.width - percentWidth - spacing.xs;
@@ -89,7 +83,10 @@ function PercentFigures({ summary, size }: Props): ReactElement {
 }
 
 /** Without a percent, the committed amount is the largest figure. */
-function TotalFigures({ summary: { headline, caption, detail }, size }: Props): ReactElement {
+function TotalFigures({
+  summary: { headline, caption, detail },
+  size,
+}: SummaryProps): ReactElement {
   const { secondary, amount } = textVariants;
   const amountHeight = Math.min(size.height - 2 * secondary.lineHeight, amount.lineHeight);
   return (

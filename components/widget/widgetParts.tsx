@@ -23,6 +23,11 @@ export interface WidgetSize {
   height: number;
 }
 
+export interface SummaryProps {
+  summary: WidgetSummary;
+  size: WidgetSize;
+}
+
 /** Returns the largest font size up to `maxFontSize` at which a figure fits `width` on one line. */
 export function fitFontSize(figure: string, width: number, maxFontSize: number): number {
   const digitCount = figure.length + (figure.includes('%') ? PERCENT_SIGN_EXTRA_DIGITS : 0);
