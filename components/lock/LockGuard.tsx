@@ -1,5 +1,5 @@
 import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type FocusEvent } from 'react-native';
+import { StyleSheet, View, type FocusEvent, type GestureResponderEvent } from 'react-native';
 import type { OtpInputRef } from 'react-native-otp-entry';
 
 import { ModalContext } from '@/components/ui/ModalProvider';
@@ -28,10 +28,24 @@ export function LockGuard({ children }: { children: ReactNode }): ReactElement {
     pinInputRef.current?.focus();
   }
 
+  // On Android `blur` does nothing to a button, so Enter could press one while there is no PIN
+  // field to take the focus. React Native's TypeScript types omit this prop.
+  const clickProps = {
+    onClickCapture(event: GestureResponderEvent): void {
+      if (isLocked) event.stopPropagation();
+    },
+  };
+
   return (
     <>
       {/* If it were collapsable, toggling `aria-hidden` would reparent the native navigator. */}
-      <View aria-hidden={isLocked} collapsable={false} onFocus={trapFocus} style={styles.content}>
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        onFocus={trapFocus}
+        style={styles.content}
+        {...clickProps}
+      >
         {children}
       </View>
       {isLocked && <LockOverlay inputRef={pinInputRef} />}
