@@ -6,20 +6,25 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { tones } from '@/constants/colors';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
-import { deleteAllData } from '@/lib/store/privacy/privacyThunks';
+import { checkHasCloudCopy, deleteAllData } from '@/lib/store/privacy/privacyThunks';
 import { selectIsPremium } from '@/lib/store/selectors';
 
 export function DeleteAllDataRow(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isPremium = useAppSelector(selectIsPremium);
-  const hasCloudCopy = useAppSelector((state) => state.sync.syncedUserId !== null);
   const { requestAuthentication, pinSheet } = useAuthentication();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const [hasCloudCopy, setHasCloudCopy] = useState(false);
 
   const paragraphs = [t('deleteAllData.message')];
   if (hasCloudCopy) paragraphs.push(t('deleteAllData.cloudNote'));
   if (isPremium) paragraphs.push(t('deleteAllData.subscriptionNote'));
+
+  function openDialog(): void {
+    setHasCloudCopy(dispatch(checkHasCloudCopy()));
+    setIsDialogVisible(true);
+  }
 
   function confirmDeletion(): void {
     void requestAuthentication(t('deleteAllData.label'), () => dispatch(deleteAllData()));
@@ -31,7 +36,7 @@ export function DeleteAllDataRow(): ReactElement {
         tile={{ icon: 'trash', tone: tones.red }}
         label={t('deleteAllData.label')}
         isDestructive
-        onPress={() => setIsDialogVisible(true)}
+        onPress={openDialog}
       />
       <Dialog
         isVisible={isDialogVisible}

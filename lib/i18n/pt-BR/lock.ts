@@ -97,7 +97,7 @@ export const deleteAllData: typeof en.deleteAllData = {
     'Você sai da conta, e a cópia na nuvem fica. Para apagá-la também, use antes “Excluir conta” em Backup e sincronização.',
   subscriptionNote: 'Isso não cancela sua assinatura.',
   confirm: 'Apagar tudo',
-  succeeded: 'Seus dados foram apagados deste celular',
+  succeeded: 'Dados apagados deste celular',
   failed: 'Não deu para apagar seus dados. Eles continuam neste celular. Tente de novo.',
   compactionFailed:
     'Seus dados foram apagados, mas podem restar vestígios. Desinstale o Folga para removê-los.',

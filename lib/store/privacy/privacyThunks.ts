@@ -1,4 +1,5 @@
 import { compactDatabase, deleteAllRows } from '@/lib/database/erasure';
+import { readSyncState } from '@/lib/database/syncStateRepository';
 import { i18n } from '@/lib/i18n';
 import { logFailure } from '@/lib/logging';
 
@@ -34,4 +35,9 @@ export function deleteAllData(): AppThunk<Promise<void>> {
       dispatch(showErrorToast(i18n.t('deleteAllData.compactionFailed')));
     }
   };
+}
+
+/** Reads SQLite, because the sync slice is filled only while the user is signed in. */
+export function checkHasCloudCopy(): AppThunk<boolean> {
+  return (_, __, services) => readSyncState(services.getDatabase()) !== undefined;
 }
