@@ -94,6 +94,15 @@ test('a month header stays pinned while its rows scroll', async ({ app, page }) 
   await expect(page.getByText('January 2027', { exact: true }).last()).toBeInViewport();
 });
 
+test('the list keeps its position while the editor covers it', async ({ app }) => {
+  await app.openApp({ fixture: 'household', path, isPremium: true });
+  await scrollTimelineTo(app, getMonthHeader(app, 'March 2027'));
+
+  await addCommitment(app, { name: 'Gym', amount: 90, startMonth: '2027-03' });
+
+  await expect(getMonthHeader(app, 'March 2027')).toBeInViewport();
+});
+
 test('a Dashboard bar opens its month a second time', async ({ app }) => {
   await app.openApp({ fixture: 'household' });
   await app.pressButton('Open March 2027: 62%');

@@ -26,6 +26,12 @@ captureScreen('timeline-locked', { fixture: 'household', path }, async (app) => 
   await scrollTimeline(app, 300);
 });
 
+captureScreen('timeline-endings', {
+  fixture: 'household',
+  path: `${path}?month=2027-04`,
+  isPremium: true,
+});
+
 captureScreen('timeline-locked-month', { fixture: 'household', path: `${path}?month=2027-11` });
 
 captureScreen('timeline-empty-month', { fixture: 'household', path: `${path}?month=2026-12` });
