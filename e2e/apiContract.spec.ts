@@ -10,7 +10,7 @@ import { DAY_MS } from '@/lib/planning/date';
 import type { Commitment } from '@/lib/planning/records';
 import type { ApiTransport } from '@/lib/services/sync';
 import { ApiClient } from '@/lib/sync/ApiClient';
-import { toSyncRecords } from '@/lib/sync/syncRecords';
+import { toSyncRecords } from '@/lib/sync/recordConversion';
 
 import { test as base } from './support/apiServer';
 import { expect } from './support/test';

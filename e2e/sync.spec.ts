@@ -8,7 +8,7 @@ import { openSyncScreen, turnOnSync, waitUntilSynced } from './support/sync';
 import { expect } from './support/test';
 
 interface SyncFixtures {
-  account: Pick<OpenOptions, 'apiUrl' | 'email'>;
+  account: Pick<OpenOptions, 'apiUrl' | 'email' | 'now'>;
   /** Signed in, with the household fixture synced. */
   phoneA: AppDriver;
   /** A second browser context in which the app is not open yet. */
@@ -36,8 +36,9 @@ function discardConsoleErrors({ consoleErrors }: AppDriver, pattern: RegExp) {
 }
 
 const test = base.extend<SyncFixtures>({
+  // The server compares the purchase's expiry with the real time, so the pages use that too.
   account: ({ apiUrl }, provideFixture) =>
-    provideFixture({ apiUrl, email: `${randomUUID()}@example.com` }),
+    provideFixture({ apiUrl, email: `${randomUUID()}@example.com`, now: new Date().toISOString() }),
   phoneA: async ({ app, account }, provideFixture) => {
     await openSignedIn(app, { ...account, fixture: 'household' });
     await provideFixture(app);

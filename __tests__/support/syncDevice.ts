@@ -1,12 +1,13 @@
 import { FakeNetwork } from '@/dev/sync/FakeNetwork';
 import { FakeServer } from '@/dev/sync/FakeServer';
 import { createFakeSyncServices } from '@/dev/sync/fakeSyncServices';
+import { commitments, occurrences, profiles, syncState } from '@/lib/database/schema';
 import type { Commitment } from '@/lib/planning/records';
 import type { AppStore } from '@/lib/store';
 import { commitChanges } from '@/lib/store/records/commitChanges';
 import { signIn } from '@/lib/store/sync/sessionThunks';
 import type { AppThunk } from '@/lib/store/types';
-import { toRecordSet } from '@/lib/sync/syncRecords';
+import { toRecordSet } from '@/lib/sync/recordConversion';
 
 import { createTestDevice, launchStore, type DeviceOptions } from './testApp';
 
@@ -69,8 +70,8 @@ export function editCommitment(
   name: string,
   changes: Partial<Commitment>,
 ) {
-  const commitments = [{ ...getCommitment(device, name), ...changes }];
-  device.store.dispatch(commitChanges({ records: { commitments } }));
+  const commitment = { ...getCommitment(device, name), ...changes };
+  device.store.dispatch(commitChanges({ records: { commitments: [commitment] } }));
 }
 
 export function listNames({ store }: { store: AppStore }, recordType: 'profiles' | 'commitments') {
@@ -87,6 +88,16 @@ export function findServerCommitment(device: SyncDevice, name: string) {
   return toRecordSet(getAccount(device).listRecords()).commitments.find(
     (record) => record.name === name,
   );
+}
+
+export function countRows({ services }: SyncDevice) {
+  const [profileCount, commitmentCount, occurrenceCount, stateCount] = [
+    profiles,
+    commitments,
+    occurrences,
+    syncState,
+  ].map((table) => services.getDatabase().select().from(table).all().length);
+  return { profileCount, commitmentCount, occurrenceCount, stateCount };
 }
 
 export function countRequests({ network }: SyncDevice, path: string) {

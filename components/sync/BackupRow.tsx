@@ -11,7 +11,7 @@ import { restoreBackup } from '@/lib/store/sync/backupThunks';
 import type { Backup } from '@/lib/sync/apiTypes';
 
 import { RowSpinner } from './RowSpinner';
-import { useTimestampFormat } from './syncTimeText';
+import { useTimestampFormat } from './syncText';
 import { useSyncAction } from './useSyncAction';
 
 const KIND_TILES: Record<Backup['kind'], TonedIcon> = {

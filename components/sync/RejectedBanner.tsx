@@ -13,13 +13,17 @@ export function RejectedBanner(): ReactElement | null {
   const { rejectedNames } = useAppSelector(selectSync);
   if (rejectedNames.length === 0) return null;
 
+  const shownNames = rejectedNames.slice(0, MAX_NAME_COUNT);
+  const hiddenCount = rejectedNames.length - shownNames.length;
+  if (hiddenCount > 0) shownNames.push(`+${hiddenCount}`);
+
   return (
     <Banner
       icon="warning"
       tone={tones.yellow}
       title={t('sync.rejected.title', { count: rejectedNames.length })}
       message={t('sync.rejected.message', {
-        names: rejectedNames.slice(0, MAX_NAME_COUNT).join(', '),
+        names: shownNames.join(', '),
       })}
     />
   );

@@ -8,15 +8,17 @@ import { ListRow } from '@/components/ui/ListRow';
 import { tones } from '@/constants/colors';
 import { useAppSelector } from '@/lib/store/hooks';
 import { selectIsPremium } from '@/lib/store/selectors';
-import { selectSyncPhase } from '@/lib/store/sync/syncSelectors';
+import { selectHasRejections, selectSyncPhase } from '@/lib/store/sync/syncSelectors';
 
-import { useLastSyncText } from './syncTimeText';
+import { useLastSyncText, usePhaseText } from './syncText';
 
 export function SyncRow(): ReactElement {
   const { t } = useTranslation();
   const isAvailable = useServices().sync !== null;
   const isPremium = useAppSelector(selectIsPremium);
   const phase = useAppSelector(selectSyncPhase);
+  const hasRejections = useAppSelector(selectHasRejections);
+  const phaseText = usePhaseText();
   const lastSyncText = useLastSyncText();
   const isInterrupted = phase !== 'off' && phase !== 'syncing' && phase !== 'synced';
 
@@ -26,11 +28,11 @@ export function SyncRow(): ReactElement {
     else openPaywall('sync', '/sign-in');
   }
 
-  if (isInterrupted) {
+  if (isInterrupted || (phase === 'synced' && hasRejections)) {
     return (
       <ListRow
         label={t('sync.title')}
-        description={`${t(`sync.phase.${phase}`)} · ${lastSyncText}`}
+        description={`${phaseText} · ${lastSyncText}`}
         tile={{ icon: 'cloud-offline', tone: tones.yellow }}
         onPress={openSync}
       />
@@ -39,7 +41,7 @@ export function SyncRow(): ReactElement {
   return (
     <ListRow
       label={t('sync.title')}
-      value={phase === 'synced' ? lastSyncText : t(`sync.phase.${phase}`)}
+      value={phase === 'synced' ? lastSyncText : phaseText}
       tile={{ icon: phase === 'off' ? 'cloud' : 'cloud-done', tone: tones.blue }}
       onPress={openSync}
     />

@@ -16,7 +16,7 @@ import { MAX_BATCH_SIZE } from '@/lib/sync/apiTypes';
 import { isSubscriptionFailure } from '@/lib/sync/errors';
 
 import { SyncProgress } from './SyncProgress';
-import { useLastSyncText } from './syncTimeText';
+import { useLastSyncText, usePhaseText } from './syncText';
 
 type StatusPhase = Exclude<SyncPhase, 'off' | 'accountChoice'>;
 
@@ -32,6 +32,7 @@ const PENDING_TONE = { ...tones.slate, tint: colors.surfaceTranslucent };
 export function SyncStatusCard({ phase }: { phase: StatusPhase }): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const phaseText = usePhaseText();
   const lastSyncText = useLastSyncText();
   const failure = useAppSelector(selectSyncFailure);
   const { isRunning, pendingCount, pulledCount, pushedCount } = useAppSelector(selectSync);
@@ -45,7 +46,7 @@ export function SyncStatusCard({ phase }: { phase: StatusPhase }): ReactElement 
         <Mascot mood={mood} size={isCompact ? 68 : 88} />
         <View style={styles.texts}>
           <AppText variant="title" aria-live="polite">
-            {t(`sync.phase.${phase}`)}
+            {phaseText}
           </AppText>
           <AppText variant="secondary" color={colors.textSecondary}>
             {lastSyncText}

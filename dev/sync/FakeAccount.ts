@@ -1,4 +1,3 @@
-
 import { DAY_MS } from '@/lib/planning/date';
 import { createBlankOccurrence } from '@/lib/planning/occurrenceEdits';
 import {
@@ -8,8 +7,8 @@ import {
   type PushResult,
   type SyncRecord,
 } from '@/lib/sync/apiTypes';
+import { toSyncRecords } from '@/lib/sync/recordConversion';
 import { syncRecordSchema } from '@/lib/sync/responseSchemas';
-import { toSyncRecords } from '@/lib/sync/syncRecords';
 import { v4 as createUuid } from 'uuid';
 
 const MAX_CLOCK_SKEW_MS = 60_000;

@@ -117,7 +117,7 @@ captureScreen('sync-rejected', { ...SIGN_IN, fixture: 'extreme' }, async (app) =
     const [account] = server.accountsByEmail.values();
     account.pushRecord = () => ({ status: 'rejected', code: 'record_limit_reached', message: '' });
   });
-  await waitUntilSynced(app);
+  await app.getText(app.t('sync.rejected.status')).waitFor();
 });
 
 captureScreen('sync-paused', SIGN_IN, async (app) => {

@@ -8,8 +8,8 @@ import {
 } from '@/lib/database/syncQueueRepository';
 
 import type { PushResult, SyncRecord } from './apiTypes';
+import { listIds, toRecordSet } from './recordConversion';
 import { syncRecordSchema } from './responseSchemas';
-import { listIds, toRecordSet } from './syncRecords';
 
 /** Stores each of `records` that wins over its local row, and returns those. */
 export function mergePulledRecords(database: Database, records: SyncRecord[]): SyncRecord[] {

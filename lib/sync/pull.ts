@@ -4,8 +4,8 @@ import { readSyncState, writeSyncState } from '@/lib/database/syncStateRepositor
 import type { PullResponse, SyncRecord } from './apiTypes';
 import { mergePulledRecords } from './merge';
 import { deleteEmptyLocalProfiles, ensureLiveProfile } from './profileRules';
+import { listIds } from './recordConversion';
 import { reportAdoptedRecords, throwIfAborted, type SyncContext } from './syncContext';
-import { listIds } from './syncRecords';
 
 /** Merges everything after the stored cursor, and resolves to the last page. */
 export async function pullChanges(context: SyncContext): Promise<PullResponse> {

@@ -4,8 +4,8 @@ import { readDirtyRecords, updateRowVersions } from '@/lib/database/syncQueueRep
 import type { PullResponse, SyncRecord } from './apiTypes';
 import { applyPushResults } from './merge';
 import { ensureLiveProfile } from './profileRules';
+import { listIds, toSyncRecords } from './recordConversion';
 import { reportAdoptedRecords, throwIfAborted, type SyncContext } from './syncContext';
-import { listIds, toSyncRecords } from './syncRecords';
 
 /** Pushes at most `batchSize` dirty records. `epoch` and `serverTime` come from the pull just before. */
 export async function pushBatch(

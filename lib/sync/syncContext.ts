@@ -3,7 +3,7 @@ import type { RecordSet } from '@/lib/planning/records';
 
 import type { ApiClient } from './ApiClient';
 import type { SyncRecord } from './apiTypes';
-import { toRecordSet } from './syncRecords';
+import { toRecordSet } from './recordConversion';
 
 export interface SyncContext {
   api: ApiClient;

@@ -7,7 +7,7 @@ import { DAY_MS } from '@/lib/planning/date';
 import type { RecordSet } from '@/lib/planning/records';
 import { resumeApp } from '@/lib/store/lifecycleThunks';
 import { commitChanges } from '@/lib/store/records/commitChanges';
-import { toRecordSet } from '@/lib/sync/syncRecords';
+import { toRecordSet } from '@/lib/sync/recordConversion';
 
 import {
   getAccount,

@@ -6,7 +6,7 @@ import { DAY_MS } from '@/lib/planning/date';
 import { resumeApp } from '@/lib/store/lifecycleThunks';
 import { deleteCommitment } from '@/lib/store/records/commitmentThunks';
 import { signIn } from '@/lib/store/sync/sessionThunks';
-import { toSyncRecords } from '@/lib/sync/syncRecords';
+import { toSyncRecords } from '@/lib/sync/recordConversion';
 
 import {
   editCommitment,

@@ -4,7 +4,7 @@ import { resumeApp } from '@/lib/store/lifecycleThunks';
 import { createProfile, deleteProfile } from '@/lib/store/records/profileThunks';
 import { selectIsFirstRun, selectProfiles } from '@/lib/store/selectors';
 import { signIn } from '@/lib/store/sync/sessionThunks';
-import { toSyncRecords } from '@/lib/sync/syncRecords';
+import { toSyncRecords } from '@/lib/sync/recordConversion';
 
 import {
   finishSyncs,

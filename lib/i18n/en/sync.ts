@@ -38,6 +38,7 @@ export const sync = {
     storage: 'Couldn’t save on this phone. Check its free space and try again.',
   },
   rejected: {
+    status: 'Almost up to date',
     title_one: 'Couldn’t back up {{count, number}} item',
     title_other: 'Couldn’t back up {{count, number}} items',
     message: 'Saved only on this phone: {{names}}. Edit and save to try again.',

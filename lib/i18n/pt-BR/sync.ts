@@ -40,6 +40,7 @@ export const sync: typeof en.sync = {
     storage: 'Não deu para salvar neste celular. Confira o espaço livre e tente de novo.',
   },
   rejected: {
+    status: 'Quase tudo em dia',
     title_one: '{{count, number}} item ficou sem backup',
     title_other: '{{count, number}} itens ficaram sem backup',
     message: 'Só neste celular: {{names}}. Edite e salve para tentar de novo.',
@@ -57,7 +58,7 @@ export const sync: typeof en.sync = {
   },
   signIn: {
     title: 'Seu plano bem guardado',
-    message: 'Entre uma vez e deixe o resto com a Capi.',
+    message: 'Entre, e a Capi cuida do resto.',
     backupTitle: 'Backups automáticos',
     backupMessage: 'Desfaça um engano em até 28 dias.',
     devicesTitle: 'Igual em todos os aparelhos',
@@ -96,7 +97,7 @@ export const sync: typeof en.sync = {
     loadFailed: 'Não deu para carregar os backups',
     needsSync: 'Disponíveis após sincronizar',
     showAll: 'Ver todos os {{count}}',
-    kind: { daily: 'Automático', manual: 'Feito por você', before_restore: 'Antes de restaurar' },
+    kind: { daily: 'Automático', manual: 'Manual', before_restore: 'Antes de restaurar' },
     commitments_zero: 'Nenhum compromisso',
     commitments_one: '{{count, number}} compromisso',
     commitments_other: '{{count, number}} compromissos',

@@ -10,6 +10,8 @@ export type SyncPhase =
 
 export const selectSync = (state: RootState): SyncSliceState => state.sync;
 export const selectSession = (state: RootState): Session | null => state.sync.session;
+export const selectHasRejections = (state: RootState): boolean =>
+  state.sync.rejectedNames.length > 0;
 
 export function selectSyncPhase(state: RootState): SyncPhase {
   const { session, syncedUserId, isOnline, isRequested, isRunning, failure } = state.sync;

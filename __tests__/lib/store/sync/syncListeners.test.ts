@@ -1,17 +1,13 @@
-import { buildCommitment, buildOccurrence, buildProfile } from '@/dev/fixtures/builders';
-import { commitments, occurrences, profiles, syncState } from '@/lib/database/schema';
-import { DAY_MS } from '@/lib/planning/date';
 import { createAppStore } from '@/lib/store';
 import { loadStoredState, resumeApp } from '@/lib/store/lifecycleThunks';
 import { refreshEntitlement } from '@/lib/store/premium/entitlementThunks';
-import { deleteAllData } from '@/lib/store/privacy/privacyThunks';
 import { deleteCommitment } from '@/lib/store/records/commitmentThunks';
-import { signOut } from '@/lib/store/sync/accountThunks';
 import { signIn } from '@/lib/store/sync/sessionThunks';
 import { selectSyncPhase } from '@/lib/store/sync/syncSelectors';
 
 import {
   countRequests,
+  countRows,
   editCommitment,
   findServerCommitment,
   finishSyncs,
@@ -20,23 +16,10 @@ import {
   launchDevice,
   launchSignedInDevice,
   launchTwoDevices,
-  restartDevice,
   runThunk,
-  waitForRequests,
-  type SyncDevice,
 } from '../../../support/syncDevice';
 
 const HOUR_MS = 3_600_000;
-
-function countRows({ services }: SyncDevice) {
-  const [profileCount, commitmentCount, occurrenceCount, stateCount] = [
-    profiles,
-    commitments,
-    occurrences,
-    syncState,
-  ].map((table) => services.getDatabase().select().from(table).all().length);
-  return { profileCount, commitmentCount, occurrenceCount, stateCount };
-}
 
 describe('when a sync runs', () => {
   it.each([true, false])(
@@ -101,6 +84,27 @@ describe('when a sync runs', () => {
     await jest.advanceTimersByTimeAsync(31_000);
 
     expect(countRequests(device, '/sync/events')).toBe(2);
+  });
+});
+
+describe('a pulled change', () => {
+  it('re-plans reminders', async () => {
+    const [first, second] = await launchTwoDevices();
+
+    editCommitment(first, 'Car financing', { name: 'Motorcycle' });
+    await finishSyncs();
+
+    expect(JSON.stringify(second.services.reminderScheduler.listScheduledReminders())).toContain(
+      'Motorcycle',
+    );
+  });
+
+  it('refreshes the widget', async () => {
+    const [first, second] = await launchTwoDevices();
+
+    await runThunk(first, deleteCommitment(getCommitment(first, 'Rent')));
+
+    expect(JSON.stringify(second.services.widget.content)).toContain('R$3,212.38');
   });
 });
 
@@ -222,94 +226,5 @@ describe('subscription', () => {
     await runThunk(device, refreshEntitlement());
 
     expect(findServerCommitment(device, 'Rent')?.note).toBe('during the lapse');
-  });
-});
-
-describe('deleting all data', () => {
-  it.each(['/sync/pull', '/sync/push'])('writes nothing from a %s in flight', async (path) => {
-    const [first, second] = await launchTwoDevices();
-    editCommitment(second, 'Phone', { note: 'remote' });
-    await waitForRequests(second, '/sync/push');
-    editCommitment(first, 'Rent', { note: 'local' });
-    await waitForRequests(first, path);
-
-    await runThunk(first, deleteAllData());
-
-    expect(countRows(first)).toEqual({
-      profileCount: 0,
-      commitmentCount: 0,
-      occurrenceCount: 0,
-      stateCount: 0,
-    });
-  });
-
-  it('revokes the session', async () => {
-    const device = await launchSignedInDevice();
-
-    await runThunk(device, deleteAllData());
-
-    expect(device.server.accountsByToken.size).toBe(0);
-  });
-
-  it('leaves the cloud copy', async () => {
-    const device = await launchSignedInDevice();
-
-    await runThunk(device, deleteAllData());
-
-    expect(findServerCommitment(device, 'Rent')?.deletedAt).toBeNull();
-  });
-});
-
-describe('local tombstones', () => {
-  it.each([
-    [29, 1],
-    [30, 0],
-  ])(
-    'on a device that never synced, a commitment deleted %i days ago leaves %i of each row',
-    async (ageDays, rowCount) => {
-      const commitment = buildCommitment({ deletedAt: Date.now() - ageDays * DAY_MS });
-
-      const device = await launchDevice({
-        fixture: {
-          commitments: [commitment],
-          occurrences: [buildOccurrence(commitment, '2027-01')],
-        },
-      });
-
-      expect(countRows(device)).toMatchObject({
-        commitmentCount: rowCount,
-        occurrenceCount: rowCount,
-      });
-    },
-  );
-
-  it('purges an expired profile with its descendants', async () => {
-    const profile = buildProfile({ name: 'Old', deletedAt: Date.now() - 30 * DAY_MS });
-    const commitment = buildCommitment({ profileId: profile.id });
-
-    const device = await launchDevice({
-      fixture: {
-        profiles: [buildProfile(), profile],
-        commitments: [commitment],
-        occurrences: [buildOccurrence(commitment, '2027-01')],
-      },
-    });
-
-    expect(countRows(device)).toMatchObject({
-      profileCount: 1,
-      commitmentCount: 0,
-      occurrenceCount: 0,
-    });
-  });
-
-  it('keeps an old tombstone on a device that has synced', async () => {
-    const device = await launchSignedInDevice();
-    await runThunk(device, signOut());
-    await runThunk(device, deleteCommitment(getCommitment(device, 'Rent')));
-    jest.setSystemTime(Date.now() + 40 * DAY_MS);
-
-    await restartDevice(device);
-
-    expect(countRows(device).commitmentCount).toBe(9);
   });
 });

@@ -4,6 +4,14 @@ import { capitalizeText } from '@/lib/i18n/dateFormatter';
 import { addDays, getLocalDate } from '@/lib/planning/date';
 import { useAppSelector, useFormatter } from '@/lib/store/hooks';
 import { selectToday } from '@/lib/store/selectors';
+import { selectHasRejections, selectSyncPhase } from '@/lib/store/sync/syncSelectors';
+
+export function usePhaseText(): string {
+  const { t } = useTranslation();
+  const phase = useAppSelector(selectSyncPhase);
+  const hasRejections = useAppSelector(selectHasRejections);
+  return t(phase === 'synced' && hasRejections ? 'sync.rejected.status' : `sync.phase.${phase}`);
+}
 
 /** `Last synced 09:38` today, otherwise `Last synced yesterday` or `Last synced Jan 5`. */
 export function useLastSyncText(): string {
