@@ -58,7 +58,8 @@ export function Dropdown<Value extends string>({
     if (option !== value) onChange(option);
   }
 
-  // The library copies the props and children of each rendered View onto a touchable of its own.
+  // The library copies the props and children of each rendered View onto a TouchableOpacity,
+  // which forwards `accessibilityRole` but not `role`.
   return (
     <SelectDropdown
       ref={dropdownRef}
@@ -72,7 +73,7 @@ export function Dropdown<Value extends string>({
       dropdownStyle={{ ...styles.menu, height: menuHeight }}
       renderButton={() => (
         <View
-          role="button"
+          accessibilityRole="button"
           aria-label={`${label}: ${getOptionLabel(value)}`}
           style={[styles.row, style, isDisabled && fieldStyles.disabled]}
         >
@@ -82,7 +83,7 @@ export function Dropdown<Value extends string>({
       )}
       renderItem={(option: Value) => (
         <View
-          role="radio"
+          accessibilityRole="radio"
           aria-label={getOptionLabel(option)}
           aria-checked={option === value}
           style={[

@@ -53,7 +53,7 @@ export function buildDraft(
   priceMonth = getDefaultPriceMonth(state, numbers),
 ): CommitmentDraft {
   const { plan, original, values } = state;
-  const commitment = applyPrice(applyFormValues(state, numbers), numbers, priceMonth, plan);
+  const commitment = applyValuesAndPrice(state, numbers, priceMonth);
   const unpaidDueDate = values.isCurrentMonthPaid ? null : findAssumedPaidDate(plan, commitment);
 
   const monthOverrides = { ...numbers.monthOverrides };
@@ -122,13 +122,13 @@ export function listAmountMonths(
   return { months, nextMonth };
 }
 
-function applyPrice(
-  commitment: Commitment,
-  { amountCents, remainderCents }: FormNumbers,
-  priceMonth: Month,
-  { currentMonth }: Plan,
-): Commitment {
-  if (commitment.type === 'oneoff') return { ...commitment, amountCents, amountChanges: [] };
+function applyValuesAndPrice(state: FormState, numbers: FormNumbers, priceMonth: Month): Commitment {
+  const { currentMonth } = state.plan;
+  const { amountCents, remainderCents } = numbers;
+  const commitment = applyFormValues(state, numbers);
+
+  const becomesOneOff = commitment.type === 'oneoff' && state.original.type !== 'oneoff';
+  if (becomesOneOff) return { ...commitment, amountCents, amountChanges: [] };
   if (amountCents === getCurrentPriceCents(commitment, currentMonth)) {
     return { ...commitment, remainderCents: remainderCents ?? commitment.remainderCents };
   }

@@ -44,6 +44,17 @@ export interface FormConstraints {
   highestPaidNo: number | null;
 }
 
+/** From the top of the screen down. */
+const FIELD_ORDER: PropertyKey[] = [
+  'amount',
+  'name',
+  'installmentCount',
+  'firstInstallmentNo',
+  'endMonth',
+  'monthAmounts',
+  'note',
+];
+
 /** Accepts `12x`, the usual way to write an installment count in Brazil. */
 const INTEGER_PATTERN = /^\d+\s*[x×]?$/i;
 
@@ -73,20 +84,20 @@ export function parseFormNumbers(values: FormValues, locale: string): FormNumber
   return getNumberSchema(locale).safeParse(values).data ?? null;
 }
 
+/** Returns the errors in the order of their fields on screen. */
 export function listFormErrors(
   values: FormValues,
   { locale, highestPaidNo }: FormConstraints,
 ): FormError[] {
-  const numbers = getNumberSchema(locale).safeParse(values);
-  const errors = [numbers, textSchema.safeParse(values), periodSchema.safeParse(values)]
-    .flatMap((result) => result.error?.issues ?? [])
+  return [getNumberSchema(locale), textSchema, periodSchema]
+    .flatMap((schema) => schema.safeParse({ ...values, highestPaidNo }).error?.issues ?? [])
+    .sort(
+      (first, second) => FIELD_ORDER.indexOf(first.path[0]) - FIELD_ORDER.indexOf(second.path[0]),
+    )
     .map((issue) => ({ path: issue.path.join('.'), code: issue.message as FormErrorCode }));
-
-  const isCountBelowPaid = (numbers.data?.installmentCount ?? Infinity) < (highestPaidNo ?? 0);
-  if (isCountBelowPaid) errors.push({ path: 'installmentCount', code: 'countBelowPaid' });
-  return errors;
 }
 
+/** Every keystroke parses the form, so each locale's schema is built once. */
 function getNumberSchema(locale: string): z.ZodType<FormNumbers> {
   return (numberSchemasByLocale[locale] ??= createNumberSchema(locale));
 }
@@ -119,20 +130,21 @@ function createNumberSchema(locale: string): z.ZodType<FormNumbers> {
         priceMode: z.enum(PRICE_MODES),
         installmentCount: createInstallmentNoSchema(MIN_INSTALLMENT_COUNT, 'countOutOfRange'),
         firstInstallmentNo: createInstallmentNoSchema(1, 'numberOutOfRange'),
+        highestPaidNo: z.number().nullish(),
       })
-      .transform(
-        ({ amount: amountCents, priceMode, installmentCount, firstInstallmentNo }, context) => {
-          if (firstInstallmentNo > installmentCount) {
-            return rejectValue(context, 'numberOutOfRange', ['firstInstallmentNo']);
-          }
-          const price =
-            priceMode === 'total'
-              ? splitTotalPrice(amountCents, installmentCount)
-              : { amountCents };
-          if (!price) return rejectValue(context, 'totalTooSmall', ['amount']);
-          return { ...price, installmentCount, firstInstallmentNo };
-        },
-      ),
+      .transform((fields, context) => {
+        const { amount: amountCents, priceMode, installmentCount, firstInstallmentNo } = fields;
+        if (installmentCount < (fields.highestPaidNo ?? 0)) {
+          return rejectValue(context, 'countBelowPaid', ['installmentCount']);
+        }
+        if (firstInstallmentNo > installmentCount) {
+          return rejectValue(context, 'numberOutOfRange', ['firstInstallmentNo']);
+        }
+        const price =
+          priceMode === 'total' ? splitTotalPrice(amountCents, installmentCount) : { amountCents };
+        if (!price) return rejectValue(context, 'totalTooSmall', ['amount']);
+        return { ...price, installmentCount, firstInstallmentNo };
+      }),
   ]);
 }
 
