@@ -13,6 +13,9 @@ import { buyPremium } from './support/paywall';
 import { expect, test } from './support/test';
 import { getMonthHeader } from './support/timeline';
 
+const CORAL_TEXT_COLOR = 'rgb(180, 61, 23)';
+const RED_TEXT_COLOR = 'rgb(185, 28, 28)';
+
 // prettier-ignore
 const HOUSEHOLD = [
   { name: 'Rent', amount: '1,850.00', category: 'housing', dueDay: 5 },
@@ -35,6 +38,10 @@ test('acceptance 1: a fresh offline install saves its first bill within 7 taps',
   await page.exposeFunction('countTap', () => (tapCount += 1));
   await page.addInitScript("addEventListener('pointerdown', () => countTap(), true)");
   await app.openApp();
+  // Without an icon Chromium requests /favicon.ico on each navigation, a console error when offline.
+  await page.evaluate(() =>
+    document.head.insertAdjacentHTML('beforeend', '<link rel="icon" href="data:,">'),
+  );
   await context.setOffline(true);
 
   await completeOnboarding(app);
@@ -58,11 +65,11 @@ test('acceptance 2: the gauge goes from 80% in coral to 110% in red', async ({ a
   await addCommitment(app, { name: 'Rent', amount: 500 });
   await addCommitment(app, { name: 'School', amount: 300 });
   const coralGauge = page.getByLabel('80% of income committed: Tight');
-  await expect(coralGauge.locator('[stroke="#FF7F5C"]')).toBeVisible();
+  await expect(coralGauge.getByText('80%')).toHaveCSS('color', CORAL_TEXT_COLOR);
 
   await addCommitment(app, { name: 'Car', amount: 300 });
   const redGauge = page.getByLabel('110% of income committed: Over income');
-  await expect(redGauge.locator('[stroke="#DC2626"]')).toBeVisible();
+  await expect(redGauge.getByText('110%')).toHaveCSS('color', RED_TEXT_COLOR);
 });
 
 test('acceptance 8: a variable amount for March changes only March', async ({ app }) => {
@@ -91,7 +98,7 @@ test('a household entered through the editor survives a restart', async ({ app, 
 
   await expect(page.getByLabel('Committed: R$5,062.38')).toBeVisible();
   const gauge = page.getByLabel('77% of income committed: Tight');
-  await expect(gauge.locator('[stroke="#FF7F5C"]')).toBeVisible();
+  await expect(gauge.getByText('77%')).toHaveCSS('color', CORAL_TEXT_COLOR);
 });
 
 test('an error inside the collapsed section is scrolled into view', async ({ app }) => {

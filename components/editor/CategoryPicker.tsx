@@ -36,7 +36,9 @@ export function CategoryPicker(): ReactElement {
         optionHeight={MIN_TOUCH_SIZE}
         isDisabled={isReadOnly}
         style={fieldStyles.box}
-      />
+      >
+        <AppText style={fieldStyles.pickerValue}>{t(`category.${values.category}`)}</AppText>
+      </Dropdown>
     </Field>
   );
 }

@@ -25,11 +25,12 @@ interface Props<Value> {
   value: Value;
   onChange: (value: Value) => void;
   getOptionLabel: (value: Value) => string;
-  /** Draws an option, both in the menu and on the closed button. */
   renderOption: (value: Value) => ReactNode;
   optionHeight: number;
   isDisabled: boolean;
   style: StyleProp<ViewStyle>;
+  /** The content of the closed button. */
+  children: ReactNode;
 }
 
 export function Dropdown<Value extends string>({
@@ -42,6 +43,7 @@ export function Dropdown<Value extends string>({
   optionHeight,
   isDisabled,
   style,
+  children,
 }: Props<Value>): ReactElement {
   const dropdownRef = useRef<SelectDropdown>(null);
   const { isSuspended } = use(ModalContext);
@@ -77,7 +79,7 @@ export function Dropdown<Value extends string>({
           aria-label={`${label}: ${getOptionLabel(value)}`}
           style={[styles.row, style, isDisabled && fieldStyles.disabled]}
         >
-          {renderOption(value)}
+          {children}
           <Icon name={isDisabled ? 'lock-closed' : 'chevron-down'} size={16} />
         </View>
       )}
@@ -94,7 +96,6 @@ export function Dropdown<Value extends string>({
           ]}
         >
           {renderOption(option)}
-          {option === value && <Icon name="checkmark" size={18} color={colors.link} />}
         </View>
       )}
     />

@@ -74,6 +74,6 @@ function MascotPanel({ mood, children }: { mood: Mood; children: ReactNode }): R
 
 const styles = StyleSheet.create({
   panel: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  panelContent: { flex: 1, gap: spacing.xs, paddingLeft: spacing.xs },
+  panelContent: { flex: 1, gap: 2, paddingLeft: spacing.xs, paddingBottom: spacing.xs },
   columns: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -9,7 +9,7 @@ import { colors } from '@/constants/colors';
 import { typeIcons } from '@/constants/icons';
 import { LIST_PADDING, spacing } from '@/constants/layout';
 import { changeType } from '@/lib/planning/commitmentFormEdits';
-import { COMMITMENT_TYPES } from '@/lib/planning/records';
+import { COMMITMENT_TYPES, type CommitmentType } from '@/lib/planning/records';
 
 import { Dropdown } from './Dropdown';
 import { useEditorForm } from './EditorContext';
@@ -26,21 +26,28 @@ export function TypePicker(): ReactElement {
       value={form.values.type}
       onChange={(type) => form.updateValues(changeType(form, type))}
       getOptionLabel={(type) => t(`commitmentType.${type}`)}
-      renderOption={(type) => (
-        <>
-          <IconTile {...typeIcons[type]} />
-          <View style={styles.texts}>
-            <AppText isBold>{t(`commitmentType.${type}`)}</AppText>
-            <AppText variant="secondary" color={colors.textSecondary}>
-              {t(`editor.typeDescription.${type}`)}
-            </AppText>
-          </View>
-        </>
-      )}
+      renderOption={(type) => <TypeOption type={type} />}
       optionHeight={OPTION_HEIGHT}
       isDisabled={form.isReadOnly || form.isScheduleLocked}
       style={[cardStyles.card, styles.button]}
-    />
+    >
+      <TypeOption type={form.values.type} />
+    </Dropdown>
+  );
+}
+
+function TypeOption({ type }: { type: CommitmentType }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconTile {...typeIcons[type]} />
+      <View style={styles.texts}>
+        <AppText isBold>{t(`commitmentType.${type}`)}</AppText>
+        <AppText variant="secondary" color={colors.textSecondary}>
+          {t(`editor.typeDescription.${type}`)}
+        </AppText>
+      </View>
+    </>
   );
 }
 

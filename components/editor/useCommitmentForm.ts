@@ -40,18 +40,18 @@ export function useCommitmentForm({ plan, original, isNew, onSubmit }: Options):
     isNew ? '' : formatAmountInput(getCurrentPriceCents(original, plan.currentMonth)),
   );
 
+  function validateValues(editedValues: FormValues): FormikErrors<FormValues> {
+    let errors = {};
+    for (const { path, code } of listFormErrors(editedValues, constraints)) {
+      const message = t(`editor.errors.${code}`, { highestPaidNo });
+      errors = setIn(errors, path, message) as FormikErrors<FormValues>;
+    }
+    return errors;
+  }
+
   const formik = useFormik<FormValues>({
     initialValues: originalValues,
-    validate: (editedValues) =>
-      listFormErrors(editedValues, constraints).reduce<FormikErrors<FormValues>>(
-        (errors, { path, code }) =>
-          setIn(
-            errors,
-            path,
-            t(`editor.errors.${code}`, { highestPaidNo }),
-          ) as FormikErrors<FormValues>,
-        {},
-      ),
+    validate: validateValues,
     onSubmit: () => onSubmit(form),
   });
   const { values, submitCount } = formik;

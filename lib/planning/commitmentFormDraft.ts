@@ -122,7 +122,11 @@ export function listAmountMonths(
   return { months, nextMonth };
 }
 
-function applyValuesAndPrice(state: FormState, numbers: FormNumbers, priceMonth: Month): Commitment {
+function applyValuesAndPrice(
+  state: FormState,
+  numbers: FormNumbers,
+  priceMonth: Month,
+): Commitment {
   const { currentMonth } = state.plan;
   const { amountCents, remainderCents } = numbers;
   const commitment = applyFormValues(state, numbers);

@@ -18,7 +18,9 @@ function buildDropdown(isSuspended: boolean) {
         optionHeight={44}
         isDisabled={false}
         style={null}
-      />
+      >
+        {null}
+      </Dropdown>
     </ModalContext>
   );
 }

@@ -3,7 +3,7 @@ import { amountError } from './common';
 
 export const editor: typeof en.editor = {
   newTitle: 'Novo compromisso',
-  editTitle: 'Editar compromisso',
+  editTitle: 'Editar',
   readOnlyTitle: 'Compromisso',
   save: 'Salvar compromisso',
   saved: 'Você salvou {{name}}',
@@ -19,7 +19,7 @@ export const editor: typeof en.editor = {
     priceMode: 'Preço',
     installmentCount: 'Parcelas',
     firstInstallmentNo: 'Próxima parcela',
-    dueDay: 'Dia do vencimento',
+    dueDay: 'Vence no dia',
     dueMonth: 'Vence em',
     startMonth: 'Começa em',
     endMonth: 'Termina em',
