@@ -37,11 +37,13 @@ test('acceptance 1: a fresh offline install saves its first bill within 7 taps',
   let tapCount = 0;
   await page.exposeFunction('countTap', () => (tapCount += 1));
   await page.addInitScript("addEventListener('pointerdown', () => countTap(), true)");
-  await app.openApp();
   // Without an icon Chromium requests /favicon.ico on each navigation, a console error when offline.
-  await page.evaluate(() =>
-    document.head.insertAdjacentHTML('beforeend', '<link rel="icon" href="data:,">'),
+  await page.addInitScript(() =>
+    addEventListener('DOMContentLoaded', () =>
+      document.head.insertAdjacentHTML('beforeend', '<link rel="icon" href="data:,">'),
+    ),
   );
+  await app.openApp();
   await context.setOffline(true);
 
   await completeOnboarding(app);
