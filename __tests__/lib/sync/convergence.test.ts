@@ -20,6 +20,8 @@ const HISTORY_COUNT = 20;
 const DEVICE_COUNT = 3;
 /** Steps last up to 700 ms, so many fall while a request is in flight. */
 const LATENCY_MS = 100;
+/** After a write, an idle device waits 300 ms and pulls for 200 ms before it pushes. */
+const PUSH_IN_FLIGHT_DELAY_MS = 550;
 const MONTH = '2027-01';
 /** Planning reminders after every change would take longer than the syncs. */
 const DEVICE_OPTIONS = { fixture: 'empty', scenario: { notifications: 'denied' } } as const;
@@ -43,7 +45,16 @@ const stepArbitrary = fc.record({
   record: fc.constantFrom(...RECORDS),
   durationMs: fc.nat(700),
 });
-const historyArbitrary = fc.array(stepArbitrary, { minLength: 20, maxLength: 50 });
+const editDuringPushArbitrary = stepArbitrary.map((step): Step[] => [
+  { ...step, action: 'write', durationMs: PUSH_IN_FLIGHT_DELAY_MS },
+  { ...step, action: 'write' },
+]);
+const historyArbitrary = fc
+  .array(fc.oneof({ weight: 4, arbitrary: stepArbitrary }, editDuringPushArbitrary), {
+    minLength: 15,
+    maxLength: 40,
+  })
+  .map((steps) => steps.flat());
 const clockSkewsArbitrary = fc.array(fc.constantFrom(0, 45_000, -45_000, 9 * DAY_MS, -9 * DAY_MS), {
   minLength: DEVICE_COUNT,
   maxLength: DEVICE_COUNT,
