@@ -61,6 +61,8 @@ export function AmountCard(): ReactElement {
           error={error}
           // Under the lock, the keyboard would open over the lock screen.
           autoFocus={isNew && !isSuspended}
+          // The selection can come after the first typed digit, which the second would replace.
+          selectTextOnFocus={!isNew}
           readOnly={isReadOnly}
           enterKeyHint="next"
           submitBehavior="submit"
