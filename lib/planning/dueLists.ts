@@ -1,22 +1,23 @@
 import { getMonthOfDate } from './date';
 import { addMonths, getEarlierMonth, listMonths, type Month } from './month';
+import { memoizeByMonth } from './monthCache';
 import { isMonthVisible, type Plan } from './plan';
 import { isPending, listOccurrences, sortByDueDate, type ProjectedOccurrence } from './projection';
 import { findNextScheduledMonth } from './schedule';
 
 const NEXT_DUE_COUNT = 5;
 
+const listOverdueInMonth = memoizeByMonth((plan, month): ProjectedOccurrence[] => {
+  // Most of the history is paid, and needs no projection.
+  const records = plan.occurrenceIndex[month];
+  const unpaid = plan.commitments.filter(({ id }) => records?.[id]?.status !== 'paid');
+  return listOccurrences(plan, month, unpaid).filter(({ isOverdue }) => isOverdue);
+});
+
 /** Returns every overdue occurrence, this month's included, oldest first. */
 export function listOverdueOccurrences(plan: Plan): ProjectedOccurrence[] {
-  const overdueOccurrences = listMonths(getFirstTrackedMonth(plan), plan.currentMonth).flatMap(
-    (month) => {
-      // Most of the history is paid, and needs no projection.
-      const records = plan.occurrenceIndex[month];
-      const unpaid = plan.commitments.filter(({ id }) => records?.[id]?.status !== 'paid');
-      return listOccurrences(plan, month, unpaid).filter(({ isOverdue }) => isOverdue);
-    },
-  );
-  return sortByDueDate(overdueOccurrences);
+  const months = listMonths(getFirstTrackedMonth(plan), plan.currentMonth);
+  return sortByDueDate(months.flatMap((month) => listOverdueInMonth(plan, month)));
 }
 
 /**

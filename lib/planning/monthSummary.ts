@@ -2,6 +2,7 @@ import { getBand, getCommittedPercent, type Band } from './band';
 import { getIncomeCents } from './income';
 import { sumAmountCents } from './money';
 import type { Month } from './month';
+import { memoizeByMonth } from './monthCache';
 import type { Plan } from './plan';
 import {
   isCounted,
@@ -33,8 +34,6 @@ export interface CategoryTotal {
   amountCents: number;
 }
 
-const summaryCache = new WeakMap<Plan, Partial<Record<Month, MonthSummary>>>();
-
 export function createMonthSummary(
   profile: Profile,
   month: Month,
@@ -48,16 +47,11 @@ export function createMonthSummary(
   return { month, committedCents, incomeCents, percent, band: getBand(percent) };
 }
 
-/** Returns the figures of `month` without its rows, cached for as long as `plan` is referenced. */
-export function getMonthSummary(plan: Plan, month: Month): MonthSummary {
-  const summaries = summaryCache.get(plan) ?? {};
-  summaryCache.set(plan, summaries);
-  return (summaries[month] ??= createMonthSummary(
-    plan.profile,
-    month,
-    sumOccurrences(listOccurrences(plan, month)).committedCents,
-  ));
-}
+/** Returns the figures of `month` without its rows. */
+export const getMonthSummary = memoizeByMonth((plan, month): MonthSummary => {
+  const { committedCents } = sumOccurrences(listOccurrences(plan, month));
+  return createMonthSummary(plan.profile, month, committedCents);
+});
 
 export function projectMonth(plan: Plan, month: Month): MonthProjection {
   const occurrences = sortByDueDate(listOccurrences(plan, month));

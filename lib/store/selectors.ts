@@ -8,7 +8,7 @@ import { getHolidayDates } from '@/lib/planning/holidays';
 import { DEFAULT_CURRENCY } from '@/lib/planning/money';
 import type { Month } from '@/lib/planning/month';
 import { createPlan, type Plan } from '@/lib/planning/plan';
-import type { Profile } from '@/lib/planning/records';
+import type { Commitment, Profile } from '@/lib/planning/records';
 
 import type { RootState } from './types';
 
@@ -54,13 +54,31 @@ const selectHolidayDates = createAppSelector(
   getHolidayDates,
 );
 
+/** Each list keeps its identity while only occurrences change, which the month caches rely on. */
+const selectCommitmentsByProfile = createAppSelector(
+  [(state) => state.records.commitments],
+  (commitments) => {
+    const commitmentsByProfile: Partial<Record<string, Commitment[]>> = {};
+    for (const commitment of commitments) {
+      (commitmentsByProfile[commitment.profileId] ??= []).push(commitment);
+    }
+    return commitmentsByProfile;
+  },
+);
+
 const selectPlanFactory = createAppSelector(
-  [(state) => state.records, selectHolidayDates, selectToday, selectIsPremium],
-  ({ commitments, occurrenceIndex }, holidayDates, today, isPremium) =>
+  [
+    selectCommitmentsByProfile,
+    (state) => state.records.occurrenceIndex,
+    selectHolidayDates,
+    selectToday,
+    selectIsPremium,
+  ],
+  (commitmentsByProfile, occurrenceIndex, holidayDates, today, isPremium) =>
     (profile: Profile): Plan =>
       createPlan({
         profile,
-        commitments: commitments.filter(({ profileId }) => profileId === profile.id),
+        commitments: commitmentsByProfile[profile.id] ?? [],
         occurrenceIndex,
         holidayDates,
         today,
