@@ -1,6 +1,6 @@
 import { eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 
-import type { RecordSet } from '@/lib/planning/records';
+import type { Occurrence, RecordSet } from '@/lib/planning/records';
 
 import type { Database } from './database';
 import { commitments, occurrences, profiles, syncState, type SyncStatus } from './schema';
@@ -30,8 +30,21 @@ export function readLiveRecords(database: Database): RecordSet {
       .from(commitments)
       .where(isNull(commitments.deletedAt))
       .all(),
-    occurrences: database.select(getRecordColumns(occurrences)).from(occurrences).all(),
+    occurrences: readOccurrences(database),
   };
+}
+
+/** Reads years of payments as one JSON value: mapping them field by field would dominate launch. */
+function readOccurrences(database: Database): Occurrence[] {
+  const fields = sql.join(
+    Object.entries(getRecordColumns(occurrences)).map(([key, column]) => sql`${key}, ${column}`),
+    sql`, `,
+  );
+  const [{ json }] = database
+    .select({ json: sql<string>`json_group_array(json_object(${fields}))` })
+    .from(occurrences)
+    .all();
+  return JSON.parse(json) as Occurrence[];
 }
 
 /** Writes the user's changes and queues them for sync in one transaction. Returns them as stored. */

@@ -54,7 +54,7 @@ describe('readLiveRecords', () => {
     expect(readLiveRecords(database).commitments).toEqual([]);
   });
 
-  it('returns occurrences as they were written, across upsert batches', async () => {
+  it('returns occurrences as they were written', async () => {
     const database = await createDatabase();
     const records = generateRecords('2027-01', 30, 24);
     upsertRecords(database, records, 'clean');
