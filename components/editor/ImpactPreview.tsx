@@ -9,7 +9,7 @@ import { useIsCompact } from '@/components/ui/useIsCompact';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { BAND_MOODS, type Mood } from '@/lib/mascot/artwork';
-import { getImpactPreview } from '@/lib/planning/impactPreview';
+import { findMainImpact, getImpactPreview } from '@/lib/planning/impactPreview';
 import { useFormatter } from '@/lib/store/hooks';
 
 import { useEditorForm } from './EditorContext';
@@ -26,7 +26,7 @@ export function ImpactPreview(): ReactElement | null {
   const { plan, draft } = form;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const preview = draft && getImpactPreview(plan, draft);
-  const mainImpact = preview?.firstWorseMonth ?? preview?.months.at(0);
+  const mainImpact = preview && findMainImpact(preview);
 
   if (!preview || !mainImpact) {
     const message = describeMissingImpact(t, form);

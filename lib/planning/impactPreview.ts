@@ -46,6 +46,18 @@ export function getImpactPreview(plan: Plan, draft: CommitmentDraft): ImpactPrev
   };
 }
 
+/**
+ * Returns the month that the headline describes: the first in a worse band, else the tightest of
+ * those whose total rises, else the first. Returns null when no total changes.
+ */
+export function findMainImpact({ months, firstWorseMonth }: ImpactPreview): MonthImpact | null {
+  const tightestIncrease = months
+    .filter(({ before, after }) => after.committedCents > before.committedCents)
+    .sort((first, second) => (second.after.percent ?? 0) - (first.after.percent ?? 0))
+    .at(0);
+  return firstWorseMonth ?? tightestIncrease ?? months.at(0) ?? null;
+}
+
 function getMonthImpact(plan: Plan, delta: MonthAmount): MonthImpact {
   const before = getMonthSummary(plan, delta.month);
   const committedCents = before.committedCents + delta.amountCents;
