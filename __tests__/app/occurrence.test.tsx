@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { getSampleId } from '@/dev/fixtures/builders';
+import { buildCommitment, buildOccurrence, getSampleId } from '@/dev/fixtures/builders';
 
 import { pressControl, renderApp } from '../support/renderApp';
 
@@ -61,5 +61,26 @@ describe('Occurrence detail', () => {
     await renderOccurrence(name, month);
 
     expect(screen.getByText('This payment is gone')).toBeOnTheScreen();
+  });
+});
+
+describe('Occurrence detail of a payoff', () => {
+  const loan = buildCommitment({ type: 'installment', endMonth: '2027-01' });
+  const payoff = buildOccurrence(loan, '2027-01', { overrideAmountCents: 110_000 });
+
+  beforeEach(() =>
+    renderApp(`/occurrence/${loan.id}/2027-01`, {
+      fixture: { commitments: [loan], occurrences: [payoff] },
+    }),
+  );
+
+  it('says that it replaces the later installments', () => {
+    expect(
+      screen.getByText('Early payoff: it replaces the remaining installments.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not offer the amount of a single installment', () => {
+    expect(screen.queryByText('Go back to R$100.00')).toBeNull();
   });
 });

@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { FieldMessage, fieldStyles } from '@/components/ui/Field';
 import { tones } from '@/constants/colors';
 import type { Month } from '@/lib/planning/month';
+import { getOccurrenceRecord } from '@/lib/planning/occurrenceEdits';
 import { useFormatter } from '@/lib/store/hooks';
 
 import { useEditorForm } from './EditorContext';
@@ -15,8 +16,10 @@ import { useErrorTarget } from './useErrorTarget';
 export function PayoffNotice({ payoffMonth }: { payoffMonth: Month }): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatter();
-  const { isReadOnly, getError, updateValues } = useEditorForm();
+  const { plan, original, isReadOnly, getError, updateValues } = useEditorForm();
   const { viewRef } = useErrorTarget('endMonth');
+  // A payment keeps its amount, so the installments that it replaced would count twice.
+  const isMarkedPaid = getOccurrenceRecord(plan, original.id, payoffMonth).status === 'paid';
   const undoAction = {
     label: t('editor.ending.undoPayoff'),
     onPress: () => updateValues({ endMonth: null }),
@@ -28,7 +31,7 @@ export function PayoffNotice({ payoffMonth }: { payoffMonth: Month }): ReactElem
         icon="checkmark-done"
         tone={tones.green}
         message={t('editor.ending.paidOff', { month: formatMonth(payoffMonth) })}
-        action={isReadOnly ? undefined : undoAction}
+        action={isReadOnly || isMarkedPaid ? undefined : undoAction}
       />
       <FieldMessage error={getError('endMonth')} />
     </View>

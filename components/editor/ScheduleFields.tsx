@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { MonthField } from '@/components/ui/MonthField';
 import { applyFormValues, findAssumedPaidDate } from '@/lib/planning/commitmentFormDraft';
+import { getPayoffMonth } from '@/lib/planning/ending';
 import { isRepeating } from '@/lib/planning/schedule';
 
 import { DueDayField } from './DueDayField';
@@ -17,12 +18,12 @@ export function ScheduleFields(): ReactElement {
   const { t } = useTranslation();
   const form = useEditorForm();
   const { plan, values, numbers, isReadOnly, isScheduleLocked, updateValues } = form;
-  const isInstallment = values.type === 'installment';
+  const payoffMonth = getPayoffMonth(values);
   const isAssumedPaid = findAssumedPaidDate(plan, applyFormValues(form, numbers)) !== null;
 
   return (
     <>
-      {isInstallment && (
+      {values.type === 'installment' && (
         <FieldRow>
           <InstallmentNumberField name="installmentCount" readOnly={isReadOnly} />
           <InstallmentNumberField
@@ -49,7 +50,7 @@ export function ScheduleFields(): ReactElement {
         />
       )}
       {isRepeating(values) && <RepetitionFields />}
-      {isInstallment && values.endMonth !== null && <PayoffNotice payoffMonth={values.endMonth} />}
+      {payoffMonth !== null && <PayoffNotice payoffMonth={payoffMonth} />}
     </>
   );
 }

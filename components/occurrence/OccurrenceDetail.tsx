@@ -13,6 +13,7 @@ import { closeScreen } from '@/components/ui/navigation';
 import { SheetScreen } from '@/components/ui/SheetScreen';
 import { tones } from '@/constants/colors';
 import { typeIcons } from '@/constants/icons';
+import { getPayoffMonth } from '@/lib/planning/ending';
 import type { ProjectedOccurrence } from '@/lib/planning/projection';
 import { getRegularAmountCents, isRepeating } from '@/lib/planning/schedule';
 import { useAppDispatch, useFormatter } from '@/lib/store/hooks';
@@ -38,6 +39,7 @@ export function OccurrenceDetail({ occurrence, asksForPaidAmount }: Props): Reac
   const { togglePaid, paidAmountSheet } = usePaidToggle(closeScreen);
   const [isEditingAmount, setIsEditingAmount] = useState(false);
   const { commitment, month, status, installmentNo, isReadOnly } = occurrence;
+  const isPayoff = month === getPayoffMonth(commitment);
   const changeAmountLabel = t('occurrence.detail.changeAmount', { month: formatMonthName(month) });
 
   const askForPaidAmount = useEffectEvent(() => {
@@ -106,7 +108,7 @@ export function OccurrenceDetail({ occurrence, asksForPaidAmount }: Props): Reac
               onPress={() => setIsEditingAmount(true)}
             />
           )}
-          {status === 'pending' && occurrence.isOverridden && (
+          {status === 'pending' && occurrence.isOverridden && !isPayoff && (
             <ListRow
               label={t('occurrence.detail.resetAmount', {
                 amount: formatMoney(getRegularAmountCents(commitment, month)),

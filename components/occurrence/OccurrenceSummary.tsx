@@ -8,10 +8,12 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { colors, tones } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
 import { capitalizeText } from '@/lib/i18n/dateFormatter';
 import { formatOccurrenceAmount, type Formatter } from '@/lib/i18n/formatter';
 import { countDaysBetween, getLocalDate } from '@/lib/planning/date';
 import { findShift } from '@/lib/planning/dueDate';
+import { getPayoffMonth } from '@/lib/planning/ending';
 import { getInstallmentProgress } from '@/lib/planning/installments';
 import { getYear } from '@/lib/planning/month';
 import type { Plan } from '@/lib/planning/plan';
@@ -111,7 +113,9 @@ function listExplanations(
     );
   }
   if (occurrence.isEstimate) explanations.push(t('occurrence.detail.estimate'));
-  if (occurrence.isOverridden) {
+  if (month === getPayoffMonth(commitment)) {
+    explanations.push(t('occurrence.detail.payoff'));
+  } else if (occurrence.isOverridden) {
     const amount = formatter.formatMoney(getRegularAmountCents(commitment, month));
     explanations.push(t('occurrence.detail.overridden', { amount }));
   }
@@ -122,7 +126,7 @@ function listExplanations(
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: 4 },
-  date: { marginBottom: 4 },
+  card: { alignItems: 'center', gap: spacing.xs },
+  date: { marginBottom: spacing.xs },
   skipped: { textDecorationLine: 'line-through', color: colors.textTertiary },
 });

@@ -1,6 +1,6 @@
 import type { CommitmentEdit } from './commitmentEdits';
 import { listPendingInstallments } from './installments';
-import { addMonths } from './month';
+import { addMonths, type Month } from './month';
 import { applyOverride, applySkip, getOccurrenceRecord } from './occurrenceEdits';
 import type { Plan } from './plan';
 import { projectOccurrence, type ProjectedOccurrence } from './projection';
@@ -10,9 +10,18 @@ import { isActive } from './schedule';
 /** The user's answer to "End now": a payoff for an installment, a cancellation for the other types. */
 export type Ending = { payoffCents: number } | { isCurrentMonthOwed: boolean };
 
+/** Returns null unless the commitment is an installment that was paid off early. */
+export function getPayoffMonth({
+  type,
+  endMonth,
+}: Pick<Commitment, 'type' | 'endMonth'>): Month | null {
+  return type === 'installment' ? endMonth : null;
+}
+
 /** A commitment can end early once it has started and while it has months after the current one. */
 export function canEndNow(plan: Plan, commitment: Commitment): boolean {
-  if (commitment.startMonth > plan.currentMonth) return false;
+  if (commitment.startMonth > plan.currentMonth || getPayoffMonth(commitment) !== null)
+    return false;
   if (commitment.type === 'installment' && listPayoffInstallments(plan, commitment).length === 0)
     return false;
   return isActive(commitment, addMonths(plan.currentMonth, 1));

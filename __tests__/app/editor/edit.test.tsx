@@ -58,6 +58,25 @@ describe('an installment with a payment', () => {
   });
 });
 
+describe('a paid-off installment', () => {
+  const loan = buildCommitment({ type: 'installment', endMonth: '2027-01' });
+  const undoButton = { name: /Bring the installments back/ };
+
+  it('offers to undo a pending payoff', async () => {
+    await renderEditor('Bill', { fixture: { commitments: [loan] } });
+
+    expect(screen.getByRole('button', undoButton)).toBeOnTheScreen();
+  });
+
+  it('does not offer to undo a payoff that is marked paid', async () => {
+    await renderEditor('Bill', {
+      fixture: { commitments: [loan], occurrences: [buildPayment(loan, '2027-01')] },
+    });
+
+    expect(screen.queryByRole('button', undoButton)).toBeNull();
+  });
+});
+
 describe('a price change', () => {
   it('applies from the chosen month', async () => {
     const { store } = await renderEditor('Rent');

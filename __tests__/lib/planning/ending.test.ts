@@ -10,6 +10,7 @@ describe('canEndNow', () => {
     ['a running loan', true, LOAN],
     ['a commitment that has not started', false, buildCommitment({ startMonth: '2027-02' })],
     ['a commitment in its last month', false, buildCommitment({ endMonth: '2027-01' })],
+    ['a loan whose payoff is due next month', false, { ...LOAN, endMonth: '2027-02' }],
     ['a one-off', false, buildCommitment({ type: 'oneoff' })],
   ])('for %s is %s', (_, expected, commitment) => {
     expect(canEndNow(buildPlan(), commitment)).toBe(expected);

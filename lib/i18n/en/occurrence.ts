@@ -29,6 +29,7 @@ export const occurrence = {
     paidAutomatically: 'Paid automatically',
     estimate: 'This is an estimate until you enter the real amount.',
     overridden: 'Changed for this month. It’s usually {{amount}}.',
+    payoff: 'Early payoff: it replaces the remaining installments.',
     movedFromWeekend: 'Moved from {{date}}, which falls on a weekend.',
     movedFromHoliday: 'Moved from {{date}}, a bank holiday.',
     autoPay: 'Paid automatically: it shows as paid after this date.',

@@ -31,6 +31,7 @@ export const occurrence: typeof en.occurrence = {
     paidAutomatically: 'Pago automaticamente',
     estimate: 'É uma estimativa até você informar o valor real.',
     overridden: 'Alterado neste mês. Normalmente é {{amount}}.',
+    payoff: 'Quitação antecipada: substitui as parcelas restantes.',
     movedFromWeekend: 'Adiado de {{date}}, que cai no fim de semana.',
     movedFromHoliday: 'Adiado de {{date}}, feriado bancário.',
     autoPay: 'Pagamento automático: aparece como pago depois dessa data.',
