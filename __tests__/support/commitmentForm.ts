@@ -1,11 +1,8 @@
 import { buildCommitment, buildPlan } from '@/dev/fixtures/builders';
 import { createFormatter } from '@/lib/i18n/formatter';
-import {
-  createFormValues,
-  getCurrentPriceCents,
-  type FormValues,
-} from '@/lib/planning/commitmentForm';
+import { createFormValues, type FormValues } from '@/lib/planning/commitmentForm';
 import type { FormState } from '@/lib/planning/commitmentFormDraft';
+import { getCurrentPriceCents } from '@/lib/planning/commitmentPrice';
 import type { Commitment, Occurrence } from '@/lib/planning/records';
 
 export const ENGLISH_FORMATTER = createFormatter('en', 'BRL', false);

@@ -13,13 +13,13 @@ import { colors, tones } from '@/constants/colors';
 import { typeIcons } from '@/constants/icons';
 import { LIST_PADDING, spacing } from '@/constants/layout';
 import { formatOccurrenceAmount } from '@/lib/i18n/formatter';
+import { getCurrentPriceCents } from '@/lib/planning/commitmentPrice';
 import { getInstallmentProgress } from '@/lib/planning/installments';
 import type { Plan } from '@/lib/planning/plan';
 import type { Commitment } from '@/lib/planning/records';
 import { isActive } from '@/lib/planning/schedule';
 import { useFormatter } from '@/lib/store/hooks';
 
-import { getCurrentPriceCents } from './commitmentItems';
 import { describeSchedule } from './scheduleText';
 
 interface Props {

@@ -1,21 +1,10 @@
+import { getCurrentPriceCents } from '@/lib/planning/commitmentPrice';
 import type { Month } from '@/lib/planning/month';
 import type { Commitment } from '@/lib/planning/records';
-import {
-  findNextScheduledMonth,
-  getLastMonth,
-  getRegularAmountCents,
-  isActive,
-} from '@/lib/planning/schedule';
+import { isActive } from '@/lib/planning/schedule';
 
 /** One cell of the Commitments list. */
 export type CommitmentItem = Commitment | 'finishedHeader';
-
-/** Returns the price of the next occurrence, or of the last one when `commitment` has finished. */
-export function getCurrentPriceCents(commitment: Commitment, currentMonth: Month): number {
-  if (commitment.amountChanges.length === 0) return commitment.amountCents;
-  const month = findNextScheduledMonth(commitment, currentMonth) ?? getLastMonth(commitment);
-  return getRegularAmountCents(commitment, month ?? currentMonth);
-}
 
 /** Returns a copy of `commitments` with the highest current price first. */
 export function sortByPrice(commitments: readonly Commitment[], currentMonth: Month): Commitment[] {

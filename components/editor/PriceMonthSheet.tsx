@@ -6,11 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { MonthPicker } from '@/components/ui/MonthPicker';
 import { Sheet } from '@/components/ui/Sheet';
 import type { CommitmentDraft } from '@/lib/planning/commitmentEdits';
-import { getCurrentPriceCents } from '@/lib/planning/commitmentForm';
 import {
   applyFormValues,
   buildDraft,
   getDefaultPriceMonth,
+  getUneditedPriceCents,
 } from '@/lib/planning/commitmentFormDraft';
 import type { Month } from '@/lib/planning/month';
 import { getLastMonth } from '@/lib/planning/schedule';
@@ -54,7 +54,7 @@ export function PriceMonthSheet({ isVisible, onClose, onSave }: Props): ReactEle
       onHidden={saveConfirmedDraft}
       title={t('editor.priceChange.title')}
       subtitle={t('editor.priceChange.subtitle', {
-        oldAmount: formatUnmaskedMoney(getCurrentPriceCents(commitment, plan.currentMonth)),
+        oldAmount: formatUnmaskedMoney(getUneditedPriceCents(form)),
         newAmount: formatUnmaskedMoney(numbers.amountCents),
       })}
       footer={

@@ -3,14 +3,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '@/components/ui/haptics';
-import {
-  createFormValues,
-  getCurrentPriceCents,
-  mergeFormValues,
-  type FormValues,
-} from '@/lib/planning/commitmentForm';
+import { createFormValues, mergeFormValues, type FormValues } from '@/lib/planning/commitmentForm';
 import { buildDraft, type FormState } from '@/lib/planning/commitmentFormDraft';
 import { listFormErrors, parseFormNumbers } from '@/lib/planning/commitmentFormSchema';
+import { getCurrentPriceCents } from '@/lib/planning/commitmentPrice';
 import { findHighestPaidInstallmentNo } from '@/lib/planning/installments';
 import { useFormatter } from '@/lib/store/hooks';
 

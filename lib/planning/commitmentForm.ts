@@ -1,6 +1,5 @@
-import { getLaterMonth, type Month } from './month';
+import type { Month } from './month';
 import type { Commitment } from './records';
-import { getRegularAmountCents } from './schedule';
 
 export const PRICE_MODES = ['each', 'total'] as const;
 export type PriceMode = (typeof PRICE_MODES)[number];
@@ -30,11 +29,6 @@ export interface FormValues extends Pick<Commitment, PickedField> {
   monthAmounts: Record<Month, string>;
   /** The months of the `amountChanges` to remove. */
   removedChangeMonths: Month[];
-}
-
-/** Returns the price that the editor shows: this month's, or the first one before the start. */
-export function getCurrentPriceCents(commitment: Commitment, currentMonth: Month): number {
-  return getRegularAmountCents(commitment, getLaterMonth(currentMonth, commitment.startMonth));
 }
 
 export function createFormValues(commitment: Commitment, amountText: string): FormValues {

@@ -1,12 +1,14 @@
 import { changeAmountFromMonth, type CommitmentDraft } from './commitmentEdits';
-import { getCurrentPriceCents, type FormValues } from './commitmentForm';
+import type { FormValues } from './commitmentForm';
 import type { FormNumbers } from './commitmentFormSchema';
+import { getCurrentPriceCents, getCurrentPriceMonth } from './commitmentPrice';
 import type { CalendarDate } from './date';
 import { getDueDate } from './dueDate';
+import { getPayoffMonth } from './ending';
 import { addMonths, type Month } from './month';
 import { isMonthVisible, type Plan } from './plan';
 import { projectOccurrence } from './projection';
-import type { Commitment } from './records';
+import type { Commitment, MonthAmount } from './records';
 import { findNextScheduledMonth, getLastMonth, isRepeating, isScheduledInMonth } from './schedule';
 import { normalizeName, normalizeText } from './text';
 
@@ -18,13 +20,8 @@ export interface FormState {
 }
 
 /** Returns `original` with every field of the form applied except its price. */
-export function applyFormValues(
-  { original, values }: FormState,
-  numbers: FormNumbers | null,
-): Commitment {
-  const keptChanges = original.amountChanges.filter(
-    ({ month }) => !values.removedChangeMonths.includes(month),
-  );
+export function applyFormValues(state: FormState, numbers: FormNumbers | null): Commitment {
+  const { original, values } = state;
   const installmentCount = numbers?.installmentCount ?? null;
   return {
     ...original,
@@ -39,11 +36,17 @@ export function applyFormValues(
     firstInstallmentNo: numbers?.firstInstallmentNo ?? null,
     remainderCents: installmentCount === original.installmentCount ? original.remainderCents : 0,
     intervalMonths: isRepeating(values) ? values.intervalMonths : 1,
-    amountChanges: keptChanges,
+    amountChanges: listKeptChanges(state),
     reminderLeadDays: values.reminderLeadDays,
     shiftOnHoliday: values.shiftOnHoliday,
     isAutoPay: values.isAutoPay,
   };
+}
+
+/** Returns the price that the amount field holds until the user types another. */
+export function getUneditedPriceCents(state: FormState): number {
+  const commitment = { ...state.original, amountChanges: listKeptChanges(state) };
+  return getCurrentPriceCents(commitment, state.plan.currentMonth);
 }
 
 /** A changed price applies from `priceMonth` on. */
@@ -57,9 +60,9 @@ export function buildDraft(
   const unpaidDueDate = values.isCurrentMonthPaid ? null : findAssumedPaidDate(plan, commitment);
 
   const monthOverrides = { ...numbers.monthOverrides };
-  const payoffMonth = original.type === 'installment' ? original.endMonth : null;
+  const payoffMonth = getPayoffMonth(original);
   // The payoff amount stood for the later installments, so it goes when they come back.
-  if (payoffMonth !== null && values.endMonth === null) monthOverrides[payoffMonth] ??= null;
+  if (payoffMonth !== null && getPayoffMonth(values) === null) monthOverrides[payoffMonth] ??= null;
 
   return {
     commitment: { ...commitment, trackingStartDate: unpaidDueDate ?? commitment.trackingStartDate },
@@ -69,13 +72,12 @@ export function buildDraft(
 
 /** True when the price of a started commitment changed, so the user must say from which month. */
 export function needsPriceMonth(state: FormState, numbers: FormNumbers): boolean {
-  const { currentMonth } = state.plan;
-  const commitment = applyFormValues(state, numbers);
-  const currentPriceCents = getCurrentPriceCents(commitment, currentMonth);
-  if (currentPriceCents === 0 || currentPriceCents === numbers.amountCents) return false;
+  const uneditedPriceCents = getUneditedPriceCents(state);
+  if (uneditedPriceCents === 0 || uneditedPriceCents === numbers.amountCents) return false;
 
+  const commitment = applyFormValues(state, numbers);
   const hasOneOccurrence = getLastMonth(commitment) === commitment.startMonth;
-  return commitment.startMonth <= currentMonth && !hasOneOccurrence;
+  return commitment.startMonth <= state.plan.currentMonth && !hasOneOccurrence;
 }
 
 /** A running commitment's new price starts this month, or next time if this month is paid. */
@@ -122,24 +124,29 @@ export function listAmountMonths(
   return { months, nextMonth };
 }
 
+function listKeptChanges({ original, values }: FormState): MonthAmount[] {
+  return original.amountChanges.filter(({ month }) => !values.removedChangeMonths.includes(month));
+}
+
 function applyValuesAndPrice(
   state: FormState,
   numbers: FormNumbers,
   priceMonth: Month,
 ): Commitment {
-  const { currentMonth } = state.plan;
+  const { plan, original } = state;
   const { amountCents, remainderCents } = numbers;
   const commitment = applyFormValues(state, numbers);
 
-  const becomesOneOff = commitment.type === 'oneoff' && state.original.type !== 'oneoff';
+  const becomesOneOff = commitment.type === 'oneoff' && original.type !== 'oneoff';
   if (becomesOneOff) return { ...commitment, amountCents, amountChanges: [] };
-  if (amountCents === getCurrentPriceCents(commitment, currentMonth)) {
+  if (amountCents === getUneditedPriceCents(state)) {
     return { ...commitment, remainderCents: remainderCents ?? commitment.remainderCents };
   }
 
   // The form shows the current price, so a backdated one replaces the changes made since then.
+  const currentPriceMonth = getCurrentPriceMonth(original, plan.currentMonth);
   const amountChanges = commitment.amountChanges.filter(
-    ({ month }) => month < priceMonth || month > currentMonth,
+    ({ month }) => month < priceMonth || month > currentPriceMonth,
   );
   const repriced = changeAmountFromMonth({ ...commitment, amountChanges }, amountCents, priceMonth);
   if (priceMonth > commitment.startMonth) return repriced;

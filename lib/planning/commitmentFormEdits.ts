@@ -1,5 +1,5 @@
-import { getCurrentPriceCents, type FormValues, type PriceMode } from './commitmentForm';
-import { applyFormValues, type FormState } from './commitmentFormDraft';
+import type { FormValues, PriceMode } from './commitmentForm';
+import { getUneditedPriceCents, type FormState } from './commitmentFormDraft';
 import { parseFormNumbers } from './commitmentFormSchema';
 import { parseAmountCents } from './money';
 import type { Month } from './month';
@@ -19,16 +19,18 @@ export function changeType(
 ): Partial<FormValues> {
   if (isRepeating(values) && isRepeating({ type })) return { type };
   // On an installment `endMonth` means an early payoff, so it does not carry over between types.
-  return { type, priceMode: 'each', endMonth: type === original.type ? original.endMonth : null };
+  const keepsStoredEnd = type === original.type || (isRepeating(original) && isRepeating({ type }));
+  return { type, endMonth: keepsStoredEnd ? original.endMonth : null };
 }
 
 /** A typed amount keeps its text and takes the new meaning. The stored price is converted. */
 export function changePriceMode(
-  { plan, original, values }: FormState,
+  state: FormState,
   priceMode: PriceMode,
   { language, formatAmountInput }: AmountFormat,
 ): Partial<FormValues> {
-  const amountCents = getCurrentPriceCents(original, plan.currentMonth);
+  const { original, values } = state;
+  const amountCents = getUneditedPriceCents(state);
   const storedPrices = {
     each: amountCents,
     total: getTotalPriceCents({ ...original, amountCents }),
@@ -46,15 +48,13 @@ export function removePriceChange(
   month: Month,
   { language, formatAmountInput }: AmountFormat,
 ): Partial<FormValues> {
-  const getPriceCents = (values: FormValues): number =>
-    getCurrentPriceCents(applyFormValues({ ...state, values }, null), state.plan.currentMonth);
-
   const removedChangeMonths = [...state.values.removedChangeMonths, month];
   const isAmountEdited =
-    parseFormNumbers(state.values, language)?.amountCents !== getPriceCents(state.values);
+    parseFormNumbers(state.values, language)?.amountCents !== getUneditedPriceCents(state);
   if (isAmountEdited) return { removedChangeMonths };
 
-  const priceCents = getPriceCents({ ...state.values, removedChangeMonths });
+  const values = { ...state.values, removedChangeMonths };
+  const priceCents = getUneditedPriceCents({ ...state, values });
   return { removedChangeMonths, priceMode: 'each', amount: formatAmountInput(priceCents) };
 }
 

@@ -1,6 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
+import { buildCommitment, buildProfile } from '@/dev/fixtures/builders';
+
 import { chooseOption, fillField, renderEditor, renderNewEditor } from '../../support/editor';
 import { pressControl } from '../../support/renderApp';
 
@@ -25,6 +27,17 @@ describe('the impact preview', () => {
     await fillSofaPurchase();
 
     expect(screen.getByText('February gets tight with this')).toBeOnTheScreen();
+  });
+
+  it('names a month that stays over income when an earlier one fits', async () => {
+    const tax = buildCommitment({ type: 'oneoff', amountCents: 110_000, startMonth: '2027-02' });
+    await renderNewEditor({
+      fixture: { profiles: [buildProfile({ monthlyIncomeCents: 100_000 })], commitments: [tax] },
+    });
+
+    await fillField('Amount', '100');
+
+    expect(screen.getByText('February stays over your income')).toBeOnTheScreen();
   });
 
   it('shows a single month while the keyboard is open', async () => {
@@ -84,6 +97,16 @@ describe('the installment read-back', () => {
     await fillField('Installments', '3');
 
     expect(screen.getByText('R$33.34 + 2 × R$33.33 = R$100.00')).toBeOnTheScreen();
+  });
+
+  it('keeps a total price through a round trip to another type', async () => {
+    await renderEditor('Car financing');
+    await pressControl('radio', 'Total price');
+
+    await chooseOption('Type', 'One-off');
+    await chooseOption('Type', 'Installment');
+
+    expect(screen.getByText('24 × R$890.00 = R$21,360.00')).toBeOnTheScreen();
   });
 
   it('names the months of the schedule', async () => {

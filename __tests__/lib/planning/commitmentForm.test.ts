@@ -1,24 +1,5 @@
 import { buildCommitment } from '@/dev/fixtures/builders';
-import {
-  createFormValues,
-  getCurrentPriceCents,
-  mergeFormValues,
-  type FormValues,
-} from '@/lib/planning/commitmentForm';
-
-describe('getCurrentPriceCents', () => {
-  const commitment = buildCommitment({
-    amountChanges: [{ month: '2027-06', amountCents: 12_000 }],
-  });
-
-  it('ignores a change that is still to come', () => {
-    expect(getCurrentPriceCents(commitment, '2027-05')).toBe(10_000);
-  });
-
-  it('returns the change in force', () => {
-    expect(getCurrentPriceCents(commitment, '2027-06')).toBe(12_000);
-  });
-});
+import { createFormValues, mergeFormValues, type FormValues } from '@/lib/planning/commitmentForm';
 
 describe('mergeFormValues', () => {
   const initialValues = createFormValues(buildCommitment({ type: 'installment' }), '100.00');

@@ -91,6 +91,24 @@ describe('buildDraft', () => {
     ]);
   });
 
+  it('corrects the next price of a yearly commitment from the start', () => {
+    const insurance = buildCommitment({
+      startMonth: '2026-03',
+      intervalMonths: 12,
+      amountChanges: [{ month: '2027-03', amountCents: 13_000 }],
+    });
+    const state = buildEditState(insurance, { amount: '120' });
+
+    expect(getDraft(state, '2026-03').commitment.amountChanges).toEqual([]);
+  });
+
+  it('keeps a price change when only the start moves past it', () => {
+    const amountChanges = [{ month: '2027-03', amountCents: 195_000 }];
+    const state = buildEditState({ ...RENT, amountChanges }, { startMonth: '2027-04' });
+
+    expect(getDraft(state).commitment.amountChanges).toEqual(amountChanges);
+  });
+
   it('keeps the price in force when a commitment becomes a one-off', () => {
     const amountChanges = [{ month: '2026-12', amountCents: 190_000 }];
     const state = buildEditState({ ...RENT, amountChanges }, { type: 'oneoff' });
@@ -116,6 +134,13 @@ describe('buildDraft', () => {
     expect(getDraft(buildEditState(paidOff, { endMonth: null })).monthOverrides).toEqual({
       '2027-02': null,
     });
+  });
+
+  it('removes the payoff amount when the type changes to one with an end month', () => {
+    const paidOff = buildCommitment({ type: 'installment', endMonth: '2027-02' });
+    const state = buildEditState(paidOff, { type: 'recurring', endMonth: '2027-12' });
+
+    expect(getDraft(state).monthOverrides).toEqual({ '2027-02': null });
   });
 });
 

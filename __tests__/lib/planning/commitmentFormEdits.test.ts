@@ -14,10 +14,10 @@ describe('changeType', () => {
     expect(changeType(buildEditState(course), 'installment').endMonth).toBeNull();
   });
 
-  it('restores the end month with the stored type', () => {
+  it.each(['recurring', 'variable'] as const)('restores the stored end month for %s', (type) => {
     const state = buildEditState(course, { type: 'oneoff', endMonth: null });
 
-    expect(changeType(state, 'recurring').endMonth).toBe('2027-06');
+    expect(changeType(state, type).endMonth).toBe('2027-06');
   });
 });
 
