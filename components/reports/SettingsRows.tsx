@@ -1,52 +1,30 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openPaywall, type PaywallReason } from '@/components/premium/premiumNavigation';
+import { useOpenPremiumScreen } from '@/components/premium/premiumNavigation';
 import { ListRow } from '@/components/ui/ListRow';
 import { tones } from '@/constants/colors';
-import type { IconName } from '@/constants/icons';
-import { useAppSelector } from '@/lib/store/hooks';
-import { selectIsPremium } from '@/lib/store/selectors';
 
 export function ExportRow(): ReactElement {
   const { t } = useTranslation();
+  const openExport = useOpenPremiumScreen('export');
   return (
-    <ReportRow
+    <ListRow
       label={t('reports.export.row')}
-      icon="document-text"
-      path="/export"
-      reason="export"
+      tile={{ icon: 'document-text', tone: tones.pink }}
+      onPress={openExport}
     />
   );
 }
 
 export function ShareSummaryRow(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <ReportRow
-      label={t('reports.summary.title')}
-      icon="share-social"
-      path="/share-summary"
-      reason="share"
-    />
-  );
-}
-
-interface Props {
-  label: string;
-  icon: IconName;
-  path: '/export' | '/share-summary';
-  reason: PaywallReason;
-}
-
-function ReportRow({ label, icon, path, reason }: Props): ReactElement {
-  const isPremium = useAppSelector(selectIsPremium);
+  const openSummary = useOpenPremiumScreen('share');
   return (
     <ListRow
-      label={label}
-      tile={{ icon, tone: tones.pink }}
-      onPress={() => (isPremium ? router.navigate(path) : openPaywall(reason, path))}
+      label={t('reports.summary.title')}
+      tile={{ icon: 'share-social', tone: tones.pink }}
+      onPress={openSummary}
     />
   );
 }
