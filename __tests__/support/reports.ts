@@ -8,9 +8,9 @@ import { createReportLocale } from '@/lib/reports/reportText';
 export const EN_LOCALE = createReportLocale(createFormatter('en', 'BRL', false));
 export const PT_BR_LOCALE = createReportLocale(createFormatter('pt-BR', 'BRL', false));
 
-/** Projects `monthCount` months from the current one. */
+/** Projects `monthCount` months from January 2027. */
 export function projectMonths(plan: Plan, monthCount: number) {
-  const { firstMonth, lastMonth } = createRange(plan.currentMonth, monthCount);
+  const { firstMonth, lastMonth } = createRange('2027-01', monthCount);
   return listMonths(firstMonth, lastMonth).map((month) => projectMonth(plan, month));
 }
 

@@ -6,6 +6,7 @@ import { getBand } from '@/lib/planning/band';
 import { sumByCategory, type MonthProjection } from '@/lib/planning/monthSummary';
 import { listEndingCommitments } from '@/lib/planning/outlook';
 import type { Plan } from '@/lib/planning/plan';
+import { isCounted } from '@/lib/planning/projection';
 
 import { getPeriodTotals } from '../periodTotals';
 import type { ReportLocale } from '../reportText';
@@ -19,12 +20,12 @@ export function buildMetrics(
 ): string {
   const { t, formatUnmaskedMoney } = locale;
   const { committedCents, averageCents, percent, highestMonth } = getPeriodTotals(projections);
-  const rowCount = projections.reduce((count, { occurrences }) => count + occurrences.length, 0);
+  const payments = projections.flatMap(({ occurrences }) => occurrences.filter(isCounted));
   const metrics = [
     buildMetric(
       t('reports.pdf.totalCommitted'),
       formatUnmaskedMoney(committedCents),
-      t('reports.paymentCount', { count: rowCount }),
+      t('reports.paymentCount', { count: payments.length }),
     ),
   ];
   if (percent !== null) {
@@ -87,7 +88,11 @@ function buildEndingCard(
   { t, formatMonth, formatUnmaskedMoney }: ReportLocale,
 ): string {
   const months = new Set(projections.map(({ month }) => month));
-  const endings = listEndingCommitments(plan).filter(({ lastMonth }) => months.has(lastMonth));
+  // `listEndingCommitments` starts at `currentMonth`, and the period can start before it.
+  const planAtPeriodStart = { ...plan, currentMonth: projections[0].month };
+  const endings = listEndingCommitments(planAtPeriodStart).filter(({ lastMonth }) =>
+    months.has(lastMonth),
+  );
   if (endings.length === 0) return '';
 
   const items = endings.slice(0, MAX_ENDING_COUNT).map(

@@ -1,4 +1,4 @@
-import { buildCommitment, buildPlan, buildProfile } from '@/dev/fixtures/builders';
+import { buildCommitment, buildOccurrence, buildPlan, buildProfile } from '@/dev/fixtures/builders';
 import type { Plan } from '@/lib/planning/plan';
 import { createRange } from '@/lib/reports/monthRange';
 import { buildPdfDocument } from '@/lib/reports/pdf/document';
@@ -25,6 +25,13 @@ describe('buildPdfDocument', () => {
     expect(buildHtml(buildHouseholdPlan(), 3)).toContain('Total committed</p><b>R$13,510.56');
   });
 
+  it('excludes a skipped occurrence from the payment count', () => {
+    const commitments = [buildCommitment()];
+    const occurrences = [buildOccurrence(commitments[0], '2027-02', { status: 'skipped' })];
+
+    expect(buildHtml(buildPlan({ commitments, occurrences }), 3)).toContain('2 payments');
+  });
+
   it('sums a category over the period', () => {
     expect(buildHtml(buildHouseholdPlan(), 3)).toContain('Utilities</span><b>R$1,079.70');
   });
@@ -34,6 +41,14 @@ describe('buildPdfDocument', () => {
       'February',
       'March',
     ]);
+  });
+
+  it('lists a commitment that ended in a past month of the period', () => {
+    const commitments = [buildCommitment({ endMonth: '2027-02' })];
+
+    expect(buildHtml(buildPlan({ commitments, today: '2027-06-01' }), 3)).toContain(
+      'Last payment in February 2027',
+    );
   });
 
   it('counts the endings beyond the first five', () => {
