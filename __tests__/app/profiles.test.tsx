@@ -117,4 +117,12 @@ describe('ProfileSwitcher', () => {
 
     expect(screen).toHavePathname('/paywall');
   });
+
+  it('tells a lapsed user that the other profiles are kept', async () => {
+    await renderApp('/', { ...PREMIUM, scenario: { subscription: 'lapsed' } });
+
+    await pressControl('button', 'Switch profile with Premium, now Me');
+
+    expect(screen.getByText(/^All your profiles are safe/)).toBeOnTheScreen();
+  });
 });

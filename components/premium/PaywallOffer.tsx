@@ -5,8 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { useIsShortScreen } from '@/components/ui/useIsShortScreen';
 import { FREE_COMMITMENT_LIMIT, FREE_MONTH_COUNT } from '@/lib/planning/freeTier';
 import type { SubscriptionPlan } from '@/lib/services/billing';
-import { useAppDispatch, useFormatter } from '@/lib/store/hooks';
+import { useAppDispatch, useAppSelector, useFormatter } from '@/lib/store/hooks';
 import { buySubscription, restorePurchases } from '@/lib/store/premium/purchaseThunks';
+import { selectProfiles } from '@/lib/store/selectors';
 import { toastDismissed } from '@/lib/store/toastSlice';
 import type { AppThunk } from '@/lib/store/types';
 
@@ -27,6 +28,7 @@ export function PaywallOffer({ reason }: { reason?: PaywallReason }): ReactEleme
   const dispatch = useAppDispatch();
   const { language } = useFormatter();
   const isShortScreen = useIsShortScreen();
+  const profileCount = useAppSelector((state) => selectProfiles(state).length);
   const { plans, reloadPlans } = useSubscriptionPlans();
   const [chosenPlan, setChosenPlan] = useState<SubscriptionPlan>();
   const [pendingRequest, setPendingRequest] = useState<StoreRequest | null>(null);
@@ -41,6 +43,12 @@ export function PaywallOffer({ reason }: { reason?: PaywallReason }): ReactEleme
     setPendingRequest(request);
     await dispatch(thunk);
     setPendingRequest(null);
+  }
+
+  function describeReason(): string {
+    if (!reason) return t('premium.tagline');
+    if (reason === 'profiles' && profileCount > 1) return t('premium.lockedProfiles');
+    return t(`premium.reasons.${reason}`, FREE_LIMITS);
   }
 
   function renderPrimaryButton(): ReactElement {
@@ -69,7 +77,7 @@ export function PaywallOffer({ reason }: { reason?: PaywallReason }): ReactEleme
   return (
     <PaywallLayout
       title={t('premium.title')}
-      message={reason ? t(`premium.reasons.${reason}`, FREE_LIMITS) : t('premium.tagline')}
+      message={describeReason()}
       mascotSize={isShortScreen ? 104 : 148}
       accessory={
         <Button

@@ -7,6 +7,7 @@ captureScreen('paywall', PAYWALL);
 captureScreen('paywall-at-limit', { fixture: 'atFreeLimit' }, (app) =>
   app.pressButton(app.t('common.addCommitment')),
 );
+captureScreen('paywall-locked-profiles', { fixture: 'twoProfiles', path: '/profiles' });
 captureScreen('paywall-loading', { ...PAYWALL, store: 'hang' });
 captureScreen('paywall-unavailable', { ...PAYWALL, store: 'unavailable' });
 captureScreen('paywall-buying', { ...PAYWALL, purchase: 'timeout' }, pressSubscribe);

@@ -3,14 +3,15 @@ export const premium = {
   tagline: 'Plan as far as your life goes',
   reasons: {
     commitments: 'You’ve filled the free plan’s {{limit}} commitments. Premium has room for all.',
-    readOnly: 'The free plan edits {{limit}} commitments. Premium unlocks the rest.',
+    readOnly: 'The free plan lets you edit {{limit}} commitments. Premium unlocks the rest.',
     months: 'The free plan shows {{monthCount}} months. Premium shows every month ahead.',
-    profiles: 'Keep yours and your family’s plans apart, each with its own income.',
+    profiles: 'Keep your plan and your family’s apart, each with its own income.',
     sync: 'Keep your plan backed up, and the same on all your devices.',
     export: 'Take your months with you as a PDF or a spreadsheet.',
     share: 'Send a summary of your months to whoever plans with you.',
     ads: 'Just you and your plan, with no ads.',
   },
+  lockedProfiles: 'All your profiles are safe. Subscribe again to switch between them.',
   benefits: {
     unlimited: 'Unlimited commitments and months',
     sync: 'Backup and sync across devices',

@@ -5,14 +5,15 @@ export const premium: typeof en.premium = {
   tagline: 'Planeje até onde a vida for',
   reasons: {
     commitments: 'Você já usou os {{limit}} compromissos do plano grátis. No Premium cabem todos.',
-    readOnly: 'O plano grátis edita {{limit}} compromissos. O Premium libera os outros.',
+    readOnly: 'No plano grátis você edita {{limit}} compromissos. No Premium, todos.',
     months: 'O plano grátis mostra {{monthCount}} meses. O Premium mostra todos os que vêm aí.',
-    profiles: 'Separe as suas contas das da família, cada perfil com a sua renda.',
+    profiles: 'Um perfil para você, outro para a família, cada um com a sua renda.',
     sync: 'Seu planejamento com backup, igual em todos os seus aparelhos.',
     export: 'Leve seus meses com você em PDF ou planilha.',
     share: 'Mande um resumo dos seus meses para quem planeja com você.',
     ads: 'Só você e o seu planejamento, sem anúncios.',
   },
+  lockedProfiles: 'Seus perfis continuam guardados. Assine de novo para alternar entre eles.',
   benefits: {
     unlimited: 'Compromissos e meses sem limite',
     sync: 'Backup e sincronização',
@@ -27,13 +28,13 @@ export const premium: typeof en.premium = {
     monthly: 'Mensal',
     monthlyEquivalent: '{{price}} por mês',
     everyMonth: 'todo mês',
-    saving: 'Poupe {{percent}}%',
+    saving: 'Economize {{percent}}%',
     unavailableTitle: 'A loja está indisponível',
     unavailableMessage: 'Não deu para carregar os planos. O plano grátis continua funcionando.',
   },
   subscribe: {
-    yearly: 'Assinar por {{price}} ao ano',
-    monthly: 'Assinar por {{price}} ao mês',
+    yearly: 'Assinar por {{price}}/ano',
+    monthly: 'Assinar por {{price}}/mês',
     waiting: 'Aguardando a loja…',
   },
   renewal: 'Renova automaticamente. Cancele quando quiser na loja de apps.',
@@ -42,7 +43,7 @@ export const premium: typeof en.premium = {
   purchase: {
     cancelled: 'Compra cancelada. Nada foi cobrado.',
     failed: 'A compra não foi concluída. Você continua no plano grátis.',
-    timedOut: 'A loja ainda não respondeu. Se você pagou, o Premium será ativado sozinho.',
+    timedOut: 'A loja ainda não respondeu. Se você pagou, o Premium será ativado automaticamente.',
   },
   restore: {
     action: 'Restaurar',
