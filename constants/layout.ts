@@ -14,4 +14,5 @@ export const GUTTER = spacing.lg;
 export const MIN_TOUCH_SIZE = 44;
 /** The horizontal padding of a card that holds rows. */
 export const LIST_PADDING = 14;
+export const HEADER_HEIGHT = 64;
 export const TAB_BAR_HEIGHT = 66;

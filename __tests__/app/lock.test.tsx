@@ -9,7 +9,7 @@ import {
   resumeAfter,
 } from '../support/lock';
 import { PIN, WRONG_PIN } from '../support/lockedDevice';
-import { advanceTime, pressControl } from '../support/renderApp';
+import { advanceTime, launchApp, pressControl } from '../support/renderApp';
 
 const GAUGE_LABEL = '77% of income committed: Tight';
 const FAILING_BIOMETRICS = {
@@ -72,6 +72,15 @@ describe('Lock screen', () => {
     await emitAppStatus('inactive');
 
     expect(screen.queryByLabelText(GAUGE_LABEL)).not.toBeOnTheScreen();
+  });
+
+  it('locks again when the app remounts over the same store', async () => {
+    const { services, store } = await renderUnlockedApp();
+    screen.unmount();
+
+    await launchApp(services, '/', store);
+
+    expect(screen.getByLabelText('PIN')).toBeOnTheScreen();
   });
 
   it('protects the app switcher', async () => {

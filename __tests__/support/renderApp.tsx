@@ -14,8 +14,11 @@ export async function advanceTime(durationMs = 100) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function launchApp(services: Services, initialUrl = '/') {
-  const store = createAppStore(services);
+export async function launchApp(
+  services: Services,
+  initialUrl = '/',
+  store = createAppStore(services),
+) {
   renderRouter('app', {
     initialUrl,
     wrapper: ({ children }) => (

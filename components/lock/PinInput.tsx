@@ -10,6 +10,7 @@ import Animated, {
 
 import { AppText } from '@/components/ui/AppText';
 import { playHaptic } from '@/components/ui/haptics';
+import { useAutoFocus } from '@/components/ui/useAutoFocus';
 import { colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/layout';
 import { textVariants } from '@/constants/typography';
@@ -43,6 +44,7 @@ export function PinInput({
   isDisabled = false,
   onSubmit,
 }: Props): ReactElement {
+  const hasNativeAutoFocus = useAutoFocus(inputRef, !isDisabled);
   const shakeOffset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: shakeOffset.get() }] }));
 
@@ -73,7 +75,7 @@ export function PinInput({
           type="numeric"
           numberOfDigits={length}
           disabled={isDisabled}
-          autoFocus={!isDisabled}
+          autoFocus={hasNativeAutoFocus}
           secureTextEntry
           hideStick
           focusColor={colors.selected}

@@ -1,4 +1,13 @@
-import { use, useCallback, useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import {
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -10,6 +19,7 @@ import { spacing } from '@/constants/layout';
 
 import { ModalContext } from './ModalProvider';
 import { ToastHost } from './ToastHost';
+import { ModalStatusContext, type ModalStatus } from './useAutoFocus';
 
 const TRANSITION_MS = 200;
 const ANIMATIONS = {
@@ -34,43 +44,61 @@ interface Props extends ModalProps {
  * One modal is presented at a time and the next waits for it, so modals cannot be nested.
  * `children` unmount while the app is locked: keep form state in the component that renders this one.
  */
-export function AppModal({
-  isVisible,
-  onClose,
-  onHidden,
-  label,
-  position,
-  children,
-}: Props): ReactElement | null {
+export function AppModal({ isVisible, onHidden, ...modalProps }: Props): ReactElement | null {
   const id = useId();
   const { presentedId, setPresentedId, isSuspended } = use(ModalContext);
-  const frame = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-  const transitionMs = useReducedMotion() || isSuspended ? 1 : TRANSITION_MS;
-  const isRequested = isVisible && !isSuspended;
+  const isPresented = presentedId === id;
 
   const releasePresentation = useCallback(
     () => setPresentedId((currentId) => (currentId === id ? null : currentId)),
     [id, setPresentedId],
   );
 
-  useEffect(() => {
-    if (!isRequested || presentedId !== null) return;
-    Keyboard.dismiss();
-    setPresentedId((currentId) => currentId ?? id);
-  }, [id, isRequested, presentedId, setPresentedId]);
-
-  useEffect(() => releasePresentation, [releasePresentation]);
-
-  function handleHide(): void {
+  function handleHidden(): void {
     releasePresentation();
     if (!isVisible) onHidden?.();
   }
 
-  if (presentedId !== id) return null;
+  useEffect(() => {
+    if (!isVisible || isSuspended || presentedId !== null) return;
+    Keyboard.dismiss();
+    setPresentedId((currentId) => currentId ?? id);
+  }, [id, isSuspended, isVisible, presentedId, setPresentedId]);
+
+  // The lock skips the closing animation: it would pause in the background, with figures on screen.
+  const handleSuspension = useEffectEvent(handleHidden);
+  useEffect(() => {
+    if (isPresented && isSuspended) handleSuspension();
+  }, [isPresented, isSuspended]);
+
+  useEffect(() => releasePresentation, [releasePresentation]);
+
+  if (!isPresented || isSuspended) return null;
+  return <PresentedModal {...modalProps} isVisible={isVisible} onHidden={handleHidden} />;
+}
+
+function PresentedModal({
+  isVisible,
+  onClose,
+  onHidden,
+  label,
+  position,
+  children,
+}: Required<Props>): ReactElement {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const transitionMs = useReducedMotion() ? 1 : TRANSITION_MS;
+  const [status, setStatus] = useState<ModalStatus>('opening');
+
+  // The second tap of a double tap lands on the backdrop while the modal slides in or out.
+  function handleBackdropPress(): void {
+    if (isVisible && status === 'open') onClose();
+  }
+
   return (
     <Modal
-      isVisible={isRequested}
+      // A modal that mounted hidden would never call `onModalHide`, and so block all others.
+      isVisible={isVisible || status === 'opening'}
       aria-label={label}
       {...ANIMATIONS[position]}
       animationInTiming={transitionMs}
@@ -78,10 +106,11 @@ export function AppModal({
       backdropTransitionInTiming={transitionMs}
       backdropTransitionOutTiming={transitionMs}
       backdropOpacity={1}
-      customBackdrop={<Backdrop onPress={onClose} />}
+      customBackdrop={<Backdrop onPress={handleBackdropPress} />}
       deviceHeight={frame.height}
       onBackButtonPress={onClose}
-      onModalHide={handleHide}
+      onModalShow={() => setStatus('open')}
+      onModalHide={onHidden}
       statusBarTranslucent
       useNativeDriver
       useNativeDriverForBackdrop
@@ -91,9 +120,9 @@ export function AppModal({
         behavior="padding"
         style={[styles[position], { marginTop: insets.top + spacing.lg }]}
       >
-        {children}
+        <ModalStatusContext value={status}>{children}</ModalStatusContext>
       </KeyboardAvoidingView>
-      {isRequested && <ToastHost edge="top" />}
+      {isVisible && <ToastHost isInModal />}
     </Modal>
   );
 }

@@ -39,7 +39,7 @@ export function ModalProvider({
   return (
     <ModalContext value={state}>
       {children}
-      {presentedId === null && !isSuspended && <ToastHost edge="bottom" />}
+      {presentedId === null && !isSuspended && <ToastHost />}
     </ModalContext>
   );
 }

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
-import { GUTTER, spacing } from '@/constants/layout';
+import { GUTTER, HEADER_HEIGHT, spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { Footer } from './Footer';
@@ -63,11 +63,12 @@ export function StackHeader({ title, dismissal = 'back', accessory }: HeaderProp
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   header: {
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: GUTTER,
-    paddingVertical: 10,
+    paddingVertical: spacing.sm,
   },
   title: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: GUTTER, paddingTop: spacing.xs },

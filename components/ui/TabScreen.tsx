@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
-import { GUTTER, spacing } from '@/constants/layout';
+import { GUTTER, HEADER_HEIGHT, spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { useTabBarInset } from './useTabBarInset';
@@ -54,7 +54,7 @@ export function TabScrollView({ children }: { children: ReactNode }): ReactEleme
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   header: {
-    minHeight: 64,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

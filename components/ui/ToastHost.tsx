@@ -1,14 +1,22 @@
+import { useSegments } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, tones } from '@/constants/colors';
-import { GUTTER, MIN_TOUCH_SIZE, radius, shadows, spacing } from '@/constants/layout';
+import {
+  GUTTER,
+  HEADER_HEIGHT,
+  MIN_TOUCH_SIZE,
+  radius,
+  shadows,
+  spacing,
+} from '@/constants/layout';
 import { useAppDispatch, useAppSelector } from '@/lib/store/hooks';
 import { restoreOccurrence } from '@/lib/store/records/occurrenceThunks';
-import { toastDismissed } from '@/lib/store/toastSlice';
+import { toastDismissed, type Toast } from '@/lib/store/toastSlice';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -22,40 +30,46 @@ const TOAST_ICONS = {
   error: { name: 'alert-circle', color: tones.coral.fill },
 } as const;
 
-export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement | null {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+export function ToastHost({ isInModal = false }: { isInModal?: boolean }): ReactElement | null {
   const toast = useAppSelector((state) => state.toast);
+  return toast && <ToastView toast={toast} isInModal={isInModal} />;
+}
+
+/** Keeps the toast clear of the keyboard, the tab bar, a screen's back button and its footer. */
+function useToastPosition(isInModal: boolean): ViewStyle {
   const insets = useSafeAreaInsets();
   const tabBarInset = useTabBarInset();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [rootSegment] = useSegments();
+
+  if (isInModal || isKeyboardVisible) return { top: insets.top + spacing.sm };
+  return rootSegment === '(tabs)' ? { bottom: tabBarInset } : { top: insets.top + HEADER_HEIGHT };
+}
+
+function ToastView({ toast, isInModal }: { toast: Toast; isInModal: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const position = useToastPosition(isInModal);
 
   useEffect(() => {
-    if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => dispatch(toastDismissed()), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
 
-  if (!toast) return null;
-
   function undoEdit(): void {
     dispatch(toastDismissed());
-    if (toast?.undoRecord) dispatch(restoreOccurrence(toast.undoRecord));
+    if (toast.undoRecord) dispatch(restoreOccurrence(toast.undoRecord));
   }
 
-  const position =
-    edge === 'top' || isKeyboardVisible
-      ? { top: insets.top + spacing.sm }
-      : { bottom: tabBarInset };
   return (
     <View style={[styles.toast, position]}>
-      <View role="status" style={styles.content}>
+      <AppPressable role="status" onPress={() => dispatch(toastDismissed())} style={styles.content}>
         <Icon {...TOAST_ICONS[toast.tone]} />
         <AppText color={colors.textInverse} style={styles.message}>
           {toast.message}
         </AppText>
-      </View>
+      </AppPressable>
       {toast.undoRecord && (
         <AppPressable onPress={undoEdit} style={styles.undo}>
           <AppText color={colors.linkInverse} isBold>
