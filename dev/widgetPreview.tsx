@@ -1,43 +1,23 @@
-
 import { MonthWidget } from '@/components/widget/MonthWidget';
 import type { WidgetSize } from '@/components/widget/widgetParts';
 import type { WidgetContent } from '@/lib/services/widget';
-import type { CSSProperties } from 'react';
 import {
-  buildWidgetTree,
-  type WidgetTree,
-} from 'react-native-android-widget/src/api/build-widget-tree';
+  Children,
+  isValidElement,
+  type ComponentProps,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
+import {
+  FlexWidget,
+  SvgWidget,
+  TextWidget,
+  type FlexWidgetStyle,
+} from 'react-native-android-widget';
 
-type Length = number | 'match_parent';
-
-/** The props of the tree that the library hands to Android, as far as the widget uses them. */
-interface ViewProps {
-  width?: Length;
-  height?: Length;
-  weight?: number;
-  padding?: Record<'top' | 'right' | 'bottom' | 'left', number>;
-  margin?: { top: number };
-  borderRadius?: { topLeft: number };
-  backgroundColor?: string;
-  backgroundGradient?: { from: string; to: string };
-  orientation?: 'HORIZONTAL' | 'VERTICAL';
-  gravity?: number;
-  separator?: { size: number };
-  svgString?: string;
-  text?: string;
-  color?: string;
-  fontSize?: number;
-  fontFamily?: string;
-  textAlign?: 'left' | 'center';
-  maxLines?: number;
-}
-
-/** The three bits of one axis in android.view.Gravity. */
-const GRAVITY_ALIGNMENTS: Partial<Record<number, string>> = { 0b001: 'center', 0b101: 'flex-end' };
-
-/** Draws the widget's tree with flexbox, which approximates Android's LinearLayout. */
+/** Draws the widget with flexbox, which approximates Android's LinearLayout. */
 export function createWidgetElement(content: WidgetContent, size: WidgetSize): HTMLElement {
-  const element = createElement(buildWidgetTree(<MonthWidget content={content} size={size} />));
+  const element = drawNode(<MonthWidget content={content} size={size} />);
   Object.assign(element.style, {
     width: toCssLength(size.width),
     height: toCssLength(size.height),
@@ -45,70 +25,69 @@ export function createWidgetElement(content: WidgetContent, size: WidgetSize): H
   return element;
 }
 
-function createElement({ props, children = [] }: WidgetTree): HTMLElement {
-  const viewProps = props as ViewProps;
-  const { text, svgString } = viewProps;
-  const element = document.createElement('div');
-  const contentStyle = text === undefined ? getLayoutStyle(viewProps) : getTextStyle(viewProps);
-  Object.assign(element.style, getBoxStyle(viewProps), contentStyle);
-  if (svgString)
-    element.style.background = `url("data:image/svg+xml,${encodeURIComponent(svgString)}") 0 0 / contain`;
-  element.append(text ?? '', ...children.map(createElement));
+/** Calls each component as a plain function, as the library does, down to the library's primitives. */
+function drawNode({ type, props }: ReactElement): HTMLElement {
+  if (type === FlexWidget) return drawLayout(props as ComponentProps<typeof FlexWidget>);
+  if (type === TextWidget) return drawText(props as ComponentProps<typeof TextWidget>);
+  if (type === SvgWidget) return drawSvg(props as ComponentProps<typeof SvgWidget>);
+  const renderComponent = type as (props: unknown) => ReactElement;
+  return drawNode(renderComponent(props));
+}
+
+function drawLayout({ style = {}, children }: ComponentProps<typeof FlexWidget>): HTMLElement {
+  const gradient = style.backgroundGradient;
+  const element = createBox({
+    display: 'flex',
+    flexGrow: style.flex ?? 0,
+    flexDirection: style.flexDirection ?? 'column',
+    justifyContent: style.justifyContent ?? 'flex-start',
+    alignItems: style.alignItems ?? 'flex-start',
+    gap: toCssLength(style.flexGap),
+    width: toCssLength(style.width),
+    height: toCssLength(style.height),
+    marginTop: toCssLength(style.marginTop),
+    paddingBlock: toCssLength(style.padding),
+    paddingInline: toCssLength(style.paddingHorizontal ?? style.padding),
+    borderRadius: toCssLength(style.borderRadius),
+    background: gradient
+      ? `linear-gradient(to bottom right, ${gradient.from}, ${gradient.to})`
+      : style.backgroundColor,
+  });
+  element.append(...Children.toArray(children).filter(isValidElement).map(drawNode));
   return element;
 }
 
-function getBoxStyle(props: ViewProps): CSSProperties {
-  const { padding, backgroundGradient: gradient } = props;
-  return {
-    boxSizing: 'border-box',
-    overflow: 'hidden',
-    flex: `${props.weight ?? 0} 0 auto`,
-    width: toCssLength(props.width),
-    maxWidth: '100%',
-    height: toCssLength(props.height),
-    marginTop: toCssLength(props.margin?.top),
-    padding:
-      padding &&
-      [padding.top, padding.right, padding.bottom, padding.left].map(toCssLength).join(' '),
-    borderRadius: toCssLength(props.borderRadius?.topLeft),
-    background: gradient
-      ? `linear-gradient(to bottom right, ${gradient.from}, ${gradient.to})`
-      : props.backgroundColor,
-  };
-}
-
-function getLayoutStyle({ orientation, gravity = 0, separator }: ViewProps): CSSProperties {
-  const horizontalAlignment = GRAVITY_ALIGNMENTS[gravity & 0b111] ?? 'flex-start';
-  const verticalAlignment = GRAVITY_ALIGNMENTS[(gravity >> 4) & 0b111] ?? 'flex-start';
-  const isRow = orientation === 'HORIZONTAL';
-  return {
-    display: 'flex',
-    flexDirection: isRow ? 'row' : 'column',
-    justifyContent: isRow ? horizontalAlignment : verticalAlignment,
-    alignItems: isRow ? verticalAlignment : horizontalAlignment,
-    gap: toCssLength(separator?.size),
-  };
-}
-
-function getTextStyle({
-  color,
-  fontSize,
-  fontFamily,
-  textAlign,
-  maxLines,
-}: ViewProps): CSSProperties {
-  return {
-    color,
-    textAlign,
-    font: `${fontSize}px "${fontFamily}"`,
+function drawText({ text, maxLines, style = {} }: ComponentProps<typeof TextWidget>): HTMLElement {
+  const element = createBox({
+    color: style.color,
+    textAlign: style.textAlign,
+    font: `${style.fontSize}px "${style.fontFamily}"`,
     wordBreak: maxLines === 1 ? 'break-all' : 'normal',
     display: '-webkit-box',
     WebkitBoxOrient: 'vertical',
     WebkitLineClamp: maxLines,
-  };
+  });
+  element.append(text);
+  return element;
 }
 
-function toCssLength(length?: Length): string {
-  if (length === undefined) return '';
-  return length === 'match_parent' ? '100%' : `${length}px`;
+function drawSvg({ svg, style = {} }: ComponentProps<typeof SvgWidget>): HTMLElement {
+  return createBox({
+    width: toCssLength(style.width),
+    height: toCssLength(style.height),
+    background: `url("data:image/svg+xml,${encodeURIComponent(svg)}") 0 0 / contain`,
+  });
+}
+
+function createBox(style: CSSProperties): HTMLElement {
+  const element = document.createElement('div');
+  element.style.cssText =
+    'box-sizing: border-box; overflow: hidden; flex-shrink: 0; max-width: 100%';
+  Object.assign(element.style, style);
+  return element;
+}
+
+function toCssLength(length: FlexWidgetStyle['width']): string {
+  if (typeof length === 'number') return `${length}px`;
+  return length === 'match_parent' ? '100%' : '';
 }
