@@ -1,7 +1,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import APIRouter, FastAPI, status
+from fastapi import APIRouter, Depends, FastAPI, Response, status
 from pydantic.alias_generators import to_camel
 
 from folga.accounts.router import router as accounts_router
@@ -20,7 +20,14 @@ from folga.sync.websocket import router as websocket_router
 
 MAX_BODY_BYTES = 1024 * 1024
 
+
+async def forbid_caching(response: Response) -> None:
+    """A phone's HTTP cache would keep pulled records on disk, even after "Delete all data"."""
+    response.headers["Cache-Control"] = "no-store"
+
+
 api_router = APIRouter(
+    dependencies=[Depends(forbid_caching)],
     generate_unique_id_function=lambda route: to_camel(route.name),
     responses={
         status.HTTP_413_CONTENT_TOO_LARGE: {"description": "The request body exceeds 1 MB."},

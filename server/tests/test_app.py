@@ -71,6 +71,11 @@ def test_oversized_body_without_content_length_returns_413(device):
     assert post_raw_push(device, chunks).status_code == 413
 
 
+@pytest.mark.parametrize("path", ["/sync/pull", "/backups"])
+def test_response_with_account_data_forbids_caching(device, path):
+    assert device.send_request("GET", path).headers.get("Cache-Control") == "no-store"
+
+
 def test_production_app_allows_no_cross_origin_request(client):
     response = client.get("/health", headers={"Origin": "http://localhost:8081"})
 
