@@ -140,6 +140,14 @@ for (const [serverName, test] of Object.entries(TESTS_BY_SERVER)) {
       ]);
     });
 
+    test('rejects a month that the app would refuse to pull', async ({ transport }) => {
+      const { api, epoch } = await signInSubscriber(transport);
+
+      const results = await api.pushRecords(epoch, [buildRecord({ startMonth: '1970-01' })]);
+
+      expect(results).toMatchObject([{ code: 'invalid_record' }]);
+    });
+
     test('splits 501 records into two pages', async ({ transport }) => {
       const { api, epoch } = await signInSubscriber(transport);
       const records = toSyncRecords(generateRecords('2027-01', 20, 24));

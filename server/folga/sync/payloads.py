@@ -23,7 +23,8 @@ RecordId = Annotated[
         pattern=r"^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$", json_schema_extra={"format": "uuid"}
     ),
 ]
-Month = Annotated[str, Field(pattern=r"^[0-9]{4}-(0[1-9]|1[0-2])$")]
+# The years 1990 to 2199. The app refuses a page with any other, which would stop every device.
+Month = Annotated[str, Field(pattern=r"^(199[0-9]|2[01][0-9]{2})-(0[1-9]|1[0-2])$")]
 # Not pydantic's date type, which also accepts numbers and datetimes.
 CalendarDate = Annotated[
     str,
