@@ -10,7 +10,7 @@ from folga.backups.files import read_backup_file
 from folga.clock import get_current_time_ms
 from folga.sync.payloads import OccurrencePayload
 from folga.sync.records import SyncRecord
-from folga.sync.repository import iterate_pages, read_records, write_records
+from folga.sync.repository import iterate_pages, read_timestamps, write_records
 
 
 async def apply_backup(session: AsyncSession, account: Account, backup_path: Path) -> None:
@@ -32,16 +32,16 @@ async def _rewrite_live_records(
     async for page in read_backup_file(backup_path):
         records = [record for record in page if record in live_contents]
         # A row is never deleted from a live account, so each record has a stored version.
-        stored_records = await read_records(session, account.id, {record.key for record in records})
+        timestamps = await read_timestamps(session, account.id, {record.key for record in records})
         for record in records:
-            record.updated_at = _get_winning_timestamp(stored_records[record.key], server_time_ms)
+            record.updated_at = _get_winning_timestamp(timestamps[record.key], server_time_ms)
         await write_records(session, account, records)
 
 
 def _build_removal(stored: SyncRecord, server_time_ms: int) -> SyncRecord:
     """Tombstone a profile or a commitment. An occurrence is never tombstoned, only reset."""
     removal = stored.model_copy()
-    removal.updated_at = _get_winning_timestamp(stored, server_time_ms)
+    removal.updated_at = _get_winning_timestamp(stored.updated_at, server_time_ms)
     if removal.type == "occurrence" and removal.payload is not None:
         removal.payload = _reset_occurrence(removal.payload)
     else:
@@ -62,5 +62,5 @@ def _reset_occurrence(payload: OccurrencePayload) -> OccurrencePayload:
     )
 
 
-def _get_winning_timestamp(stored: SyncRecord, server_time_ms: int) -> int:
-    return max(server_time_ms, stored.updated_at + 1)
+def _get_winning_timestamp(stored_updated_at: int, server_time_ms: int) -> int:
+    return max(server_time_ms, stored_updated_at + 1)

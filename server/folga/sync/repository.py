@@ -4,13 +4,19 @@ from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import ARRAY, ColumnElement, RowMapping, and_, any_, cast, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from folga.accounts.models import Account
 from folga.clock import get_current_time
 from folga.sync.models import StoredRecord
-from folga.sync.records import RecordKey, SyncRecord, record_adapter, record_list_adapter
+from folga.sync.records import (
+    BaseRecord,
+    RecordKey,
+    SyncRecord,
+    record_adapter,
+    record_list_adapter,
+)
 from folga.sync.schemas import MAX_BATCH_SIZE
 
 # One statement and one JSON parameter for the batch. Array parameters would have psycopg escape
@@ -41,6 +47,10 @@ UPSERT_RECORDS = text("""
     -- xmax is 0 on a row that this statement inserted rather than updated.
     RETURNING type, CAST(id AS text), revision, xmax = 0 AS is_inserted
 """)
+
+# Plain columns, because building an ORM object for each row takes longer than validating it.
+RECORD_FIELDS = list(BaseRecord.model_fields)
+RECORD_COLUMNS = [StoredRecord.__table__.columns[name] for name in RECORD_FIELDS]
 
 
 @dataclass(frozen=True)
@@ -78,16 +88,23 @@ async def read_records(
 ) -> dict[RecordKey, SyncRecord]:
     if not keys:
         return {}
-    # PostgreSQL plans two lists as one index scan, and a list of pairs as one scan for each pair.
-    rows = await session.scalars(
-        select(StoredRecord).where(
-            StoredRecord.account_id == account_id,
-            StoredRecord.type.in_({record_type for record_type, _ in keys}),
-            StoredRecord.id.in_({record_id for _, record_id in keys}),
+    result = await session.execute(
+        select(*RECORD_COLUMNS).where(_build_key_filter(account_id, keys))
+    )
+    records = [_parse_row(row) for row in result.mappings()]
+    return {record.key: record for record in records if record.key in keys}
+
+
+async def read_timestamps(
+    session: AsyncSession, account_id: UUID, keys: set[RecordKey]
+) -> dict[RecordKey, int]:
+    """Map each of `keys` that is stored to its `updated_at`, without reading any payload."""
+    rows = await session.execute(
+        select(StoredRecord.type, StoredRecord.id, StoredRecord.updated_at).where(
+            _build_key_filter(account_id, keys)
         )
     )
-    records = [_parse_row(row) for row in rows]
-    return {record.key: record for record in records if record.key in keys}
+    return {(row.type, row.id): row.updated_at for row in rows}
 
 
 async def read_page(
@@ -95,7 +112,7 @@ async def read_page(
 ) -> RecordPage:
     """Read the first page of the records with `since` < revision <= `until`."""
     query = (
-        select(StoredRecord)
+        select(StoredRecord.revision, *RECORD_COLUMNS)
         .where(StoredRecord.account_id == account_id, StoredRecord.revision > since)
         .order_by(StoredRecord.revision)
         .limit(MAX_BATCH_SIZE + 1)
@@ -103,11 +120,11 @@ async def read_page(
     if until is not None:
         query = query.where(StoredRecord.revision <= until)
 
-    rows = (await session.scalars(query)).all()
+    rows = (await session.execute(query)).mappings().all()
     page_rows = rows[:MAX_BATCH_SIZE]
     return RecordPage(
         records=[_parse_row(row) for row in page_rows],
-        cursor=page_rows[-1].revision if page_rows else since,
+        cursor=page_rows[-1]["revision"] if page_rows else since,
         has_more=len(rows) > MAX_BATCH_SIZE,
     )
 
@@ -123,5 +140,16 @@ async def iterate_pages(
         yield page.records
 
 
-def _parse_row(row: StoredRecord) -> SyncRecord:
-    return record_adapter.validate_python(row, from_attributes=True)
+def _build_key_filter(account_id: UUID, keys: set[RecordKey]) -> ColumnElement[bool]:
+    # One array parameter, because psycopg parses a statement's placeholders in Python.
+    record_ids = cast([record_id for _, record_id in keys], ARRAY(StoredRecord.id.type))
+    # PostgreSQL plans two lists as one index scan, and a list of pairs as one scan for each pair.
+    return and_(
+        StoredRecord.account_id == account_id,
+        StoredRecord.type.in_({record_type for record_type, _ in keys}),
+        StoredRecord.id == any_(record_ids),
+    )
+
+
+def _parse_row(row: RowMapping) -> SyncRecord:
+    return record_adapter.validate_python({name: row[name] for name in RECORD_FIELDS})

@@ -11,7 +11,7 @@ from folga.errors import SyncResetRequiredError
 from folga.sync.epoch import require_current_epoch
 from folga.sync.notifications import notify_change
 from folga.sync.records import RecordKey, SyncRecord
-from folga.sync.repository import read_page, read_records, write_records
+from folga.sync.repository import read_page, read_records, read_timestamps, write_records
 from folga.sync.schemas import (
     PullResponse,
     PushRequest,
@@ -83,8 +83,8 @@ async def _find_keys_over_limit(
     remaining_capacity = max(MAX_RECORDS_PER_ACCOUNT - account.record_count, 0)
     if len(keys) <= remaining_capacity:
         return []
-    stored_records = await read_records(session, account.id, set(keys))
-    new_keys = [key for key in keys if key not in stored_records]
+    stored_timestamps = await read_timestamps(session, account.id, set(keys))
+    new_keys = [key for key in keys if key not in stored_timestamps]
     return new_keys[remaining_capacity:]
 
 
