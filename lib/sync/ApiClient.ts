@@ -87,7 +87,13 @@ async function fetchData<Data>(
 ): Promise<Data> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
-  const { data, error, response } = await sendRequest(controller.signal)
+  // On Android, expo/fetch never settles the read of a body that an abort or a network error cuts off.
+  const timeout = new Promise<never>((_, reject) => {
+    controller.signal.addEventListener('abort', () =>
+      reject(new Error(`request exceeded timeoutMs ${timeoutMs}`)),
+    );
+  });
+  const { data, error, response } = await Promise.race([sendRequest(controller.signal), timeout])
     .catch((cause: unknown) => {
       throw new SyncError('unreachable', 'request received no readable response', { cause });
     })
