@@ -10,12 +10,13 @@ import { reportAdoptedRecords, throwIfAborted, type SyncContext } from './syncCo
 /** Merges everything after the stored cursor, and resolves to the last page. */
 export async function pullChanges(context: SyncContext): Promise<PullResponse> {
   const state = readSyncState(context.database);
-  const isFirstPull = !state?.isFirstPullComplete;
+  // Its last page can delete the empty local profile without bringing a profile itself.
+  const isResumedFirstPull = state?.isFirstPullComplete === false;
   const deferredRecords: SyncRecord[] = [];
   let page = await context.api.pullRecords(state?.cursor ?? 0, state?.epoch);
   throwIfAborted(context.signal);
 
-  if (!page.hasMore && !isFirstPull) {
+  if (!page.hasMore && !isResumedFirstPull) {
     reportAdoptedRecords(context, mergeLastPage(context, page, deferredRecords));
     return page;
   }
