@@ -159,6 +159,18 @@ describe('Backup and sync', () => {
     expect(screen.getByText(/Saved only on this phone: Rent\./)).toBeOnTheScreen();
   });
 
+  it('says that the account is full when the server refuses a record for its limit', async () => {
+    const device = await renderSignedIn();
+    jest
+      .spyOn(getAccount(device), 'pushRecord')
+      .mockReturnValue({ status: 'rejected', code: 'record_limit_reached', message: '' });
+
+    act(() => editCommitment(device, 'Rent', { note: 'over the limit' }));
+    await advanceTime(SYNC_DURATION_MS);
+
+    expect(screen.getByText('Your cloud copy is full')).toBeOnTheScreen();
+  });
+
   it('restores a backup after a confirmation', async () => {
     const device = await renderSignedIn();
     await pressButton('Back up now');

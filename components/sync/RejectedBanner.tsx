@@ -10,21 +10,20 @@ const MAX_NAME_COUNT = 3;
 
 export function RejectedBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const { rejectedNames } = useAppSelector(selectSync);
+  const { rejectedNames, isAccountFull } = useAppSelector(selectSync);
   if (rejectedNames.length === 0) return null;
 
   const shownNames = rejectedNames.slice(0, MAX_NAME_COUNT);
   const hiddenCount = rejectedNames.length - shownNames.length;
   if (hiddenCount > 0) shownNames.push(`+${hiddenCount}`);
+  const cause = isAccountFull ? 'accountFull' : 'rejected';
 
   return (
     <Banner
       icon="warning"
       tone={tones.yellow}
-      title={t('sync.rejected.title', { count: rejectedNames.length })}
-      message={t('sync.rejected.message', {
-        names: shownNames.join(', '),
-      })}
+      title={t(`sync.${cause}.title`, { count: rejectedNames.length })}
+      message={t(`sync.${cause}.message`, { names: shownNames.join(', ') })}
     />
   );
 }

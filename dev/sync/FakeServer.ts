@@ -1,4 +1,3 @@
-
 import type { SocketOptions } from '@/lib/services/sync';
 import { MAX_BATCH_SIZE, type Schemas } from '@/lib/sync/apiTypes';
 import { v4 as createUuid } from 'uuid';

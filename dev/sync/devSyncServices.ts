@@ -1,4 +1,3 @@
-
 import { createApiTransport } from '@/lib/device/apiTransport';
 import { network } from '@/lib/device/network';
 import type { SyncServices } from '@/lib/services/sync';

@@ -1,5 +1,6 @@
 import type { FakeNetwork } from '@/dev/sync/FakeNetwork';
 import { DAY_MS } from '@/lib/planning/date';
+import type { Schemas } from '@/lib/sync/apiTypes';
 
 import type { AppDriver } from '../support/AppDriver';
 import { captureScreen } from '../support/captureScreen';
@@ -65,6 +66,18 @@ async function signInToOtherAccount(app: AppDriver) {
   await startSignIn(app);
 }
 
+async function rejectEveryRecord(app: AppDriver, rejectionCode: Schemas['RejectedResult']['code']) {
+  await setNetworkSwitches(app, { latencyMs: 500 });
+  await startSignIn(app);
+  await app.getText(app.t('sync.phase.syncing')).waitFor();
+  const handle = await getNetwork(app);
+  await handle.evaluate(({ server }, code) => {
+    const [account] = server.accountsByEmail.values();
+    account.pushRecord = () => ({ status: 'rejected', code, message: '' });
+  }, rejectionCode);
+  await app.getText(app.t('sync.rejected.status')).waitFor();
+}
+
 captureScreen('sign-in', SIGN_IN);
 captureScreen('sign-in-waiting', { ...SIGN_IN, signIn: 'hang' }, startSignIn);
 captureScreen('sign-in-cancelled', { ...SIGN_IN, signIn: 'cancel' }, startSignIn);
@@ -108,17 +121,12 @@ captureScreen('sync-failed', SIGN_IN, async (app) => {
   await app.getText(app.t('sync.phase.failed')).waitFor();
 });
 
-captureScreen('sync-rejected', { ...SIGN_IN, fixture: 'extreme' }, async (app) => {
-  await setNetworkSwitches(app, { latencyMs: 500 });
-  await startSignIn(app);
-  await app.getText(app.t('sync.phase.syncing')).waitFor();
-  const handle = await getNetwork(app);
-  await handle.evaluate(({ server }) => {
-    const [account] = server.accountsByEmail.values();
-    account.pushRecord = () => ({ status: 'rejected', code: 'record_limit_reached', message: '' });
-  });
-  await app.getText(app.t('sync.rejected.status')).waitFor();
-});
+captureScreen('sync-rejected', { ...SIGN_IN, fixture: 'extreme' }, (app) =>
+  rejectEveryRecord(app, 'invalid_record'),
+);
+captureScreen('sync-account-full', SIGN_IN, (app) =>
+  rejectEveryRecord(app, 'record_limit_reached'),
+);
 
 captureScreen('sync-paused', SIGN_IN, async (app) => {
   await completeSignIn(app);

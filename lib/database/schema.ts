@@ -10,8 +10,8 @@ import type {
   OccurrenceStatus,
 } from '@/lib/planning/records';
 
-/** `dirty` rows are the push queue. A `rejected` row stays out of it until its next edit. */
-export type SyncStatus = 'dirty' | 'clean' | 'rejected';
+/** `dirty` rows are the push queue. A `rejected` or `overLimit` row stays out of it until its next edit. */
+export type SyncStatus = 'dirty' | 'clean' | 'rejected' | 'overLimit';
 
 // Synced tables have no foreign keys, because pulled records arrive in any order.
 const syncedColumns = {

@@ -1,4 +1,4 @@
-import { count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { RecordSet } from '@/lib/planning/records';
 
@@ -41,12 +41,12 @@ export function readDirtyRecords(database: Database, limit: number): RecordSet {
   return { profiles: dirtyProfiles, commitments: dirtyCommitments, occurrences: dirtyOccurrences };
 }
 
-export function hasDirtyRecords(database: Database): boolean {
+export function hasRecordsWithStatus(database: Database, syncStatus: SyncStatus): boolean {
   return RECORD_TABLES.some((table) => {
     const query = database
       .select({ id: table.id })
       .from(table)
-      .where(eq(table.syncStatus, 'dirty'));
+      .where(eq(table.syncStatus, syncStatus));
     return query.limit(1).all().length > 0;
   });
 }
@@ -64,27 +64,37 @@ export function countDirtyRecords(database: Database): number {
   return totalCount;
 }
 
-/** Lists the distinct names of rejected records. An occurrence goes by its commitment's name. */
+/**
+ * Lists the distinct names of the live records that the server refused. An occurrence goes by its
+ * commitment's name. Deleted records are omitted, since no edit can take them off the list.
+ */
 export function listRejectedNames(database: Database): string[] {
+  const occurrenceParentIds = database
+    .select({ id: occurrences.commitmentId })
+    .from(occurrences)
+    .where(buildRejectedFilter(occurrences));
+  const commitmentNames = database
+    .select({ name: commitments.name })
+    .from(commitments)
+    .innerJoin(profiles, eq(profiles.id, commitments.profileId))
+    .where(
+      and(
+        isNull(profiles.deletedAt),
+        isNull(commitments.deletedAt),
+        or(buildRejectedFilter(commitments), inArray(commitments.id, occurrenceParentIds)),
+      ),
+    );
   return database
     .select({ name: profiles.name })
     .from(profiles)
-    .where(eq(profiles.syncStatus, 'rejected'))
-    .union(
-      database
-        .select({ name: commitments.name })
-        .from(commitments)
-        .where(eq(commitments.syncStatus, 'rejected')),
-    )
-    .union(
-      database
-        .select({ name: commitments.name })
-        .from(occurrences)
-        .innerJoin(commitments, eq(commitments.id, occurrences.commitmentId))
-        .where(eq(occurrences.syncStatus, 'rejected')),
-    )
+    .where(and(isNull(profiles.deletedAt), buildRejectedFilter(profiles)))
+    .union(commitmentNames)
     .all()
     .map(({ name }) => name);
+}
+
+function buildRejectedFilter(table: RecordTable): SQL {
+  return inArray(table.syncStatus, ['rejected', 'overLimit']);
 }
 
 /** Maps each of `ids` that has a row, in any record table, to its version. */

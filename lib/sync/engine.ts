@@ -1,4 +1,4 @@
-import { hasDirtyRecords, markAllRecordsDirty } from '@/lib/database/syncQueueRepository';
+import { hasRecordsWithStatus, markAllRecordsDirty } from '@/lib/database/syncQueueRepository';
 import { writeSyncState } from '@/lib/database/syncStateRepository';
 
 import { MAX_BATCH_SIZE, type PullResponse } from './apiTypes';
@@ -33,7 +33,7 @@ async function exchangeRecords(context: SyncContext): Promise<void> {
       batchSize = Math.floor(batchSize / 2);
     }
     throwIfAborted(signal);
-  } while (hasDirtyRecords(database));
+  } while (hasRecordsWithStatus(database, 'dirty'));
 
   writeSyncState(database, { userId, epoch: lastPage.epoch, lastSyncAt: Date.now() });
 }

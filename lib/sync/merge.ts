@@ -31,6 +31,7 @@ export function applyPushResults(
   const localVersions = readRowVersions(database, listIds(sentRecords));
   const acceptedIds: string[] = [];
   const rejectedIds: string[] = [];
+  const overLimitIds: string[] = [];
   const winners: SyncRecord[] = [];
 
   for (const [index, sentRecord] of sentRecords.entries()) {
@@ -38,13 +39,16 @@ export function applyPushResults(
     if (isEditedSinceSent) continue;
 
     const result = results[index];
-    if (result.status === 'rejected') rejectedIds.push(sentRecord.id);
+    if (result.status === 'rejected' && result.code === 'record_limit_reached')
+      overLimitIds.push(sentRecord.id);
+    else if (result.status === 'rejected') rejectedIds.push(sentRecord.id);
     else if (isSameRecord(result.record, sentRecord)) acceptedIds.push(sentRecord.id);
     else winners.push(result.record);
   }
 
   updateRowVersions(database, acceptedIds, { syncStatus: 'clean' });
   updateRowVersions(database, rejectedIds, { syncStatus: 'rejected' });
+  updateRowVersions(database, overLimitIds, { syncStatus: 'overLimit' });
   adoptRecords(database, winners);
   return winners;
 }

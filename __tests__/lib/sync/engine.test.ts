@@ -158,6 +158,16 @@ describe('push', () => {
     expect(findServerCommitment(device, 'Rent')?.amountCents).toBe(1);
   });
 
+  it('stops naming a rejected commitment once it is deleted', async () => {
+    const device = await launchSignedInDevice({
+      fixture: { commitments: [buildCommitment({ amountCents: 0 })] },
+    });
+
+    await runThunk(device, deleteCommitment(getCommitment(device, 'Bill')));
+
+    expect(device.store.getState().sync.rejectedNames).toEqual([]);
+  });
+
   it('resends every record to a server that lost them under a new epoch', async () => {
     const device = await launchSignedInDevice();
     const account = getAccount(device);
@@ -189,6 +199,15 @@ describe('pull', () => {
     const { records } = device.store.getState();
 
     await runThunk(device, resumeApp());
+
+    expect(device.store.getState().records).toBe(records);
+  });
+
+  it('leaves the records in the store untouched on the first sync of a new account', async () => {
+    const device = await launchDevice();
+    const { records } = device.store.getState();
+
+    await runThunk(device, signIn());
 
     expect(device.store.getState().records).toBe(records);
   });

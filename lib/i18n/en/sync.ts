@@ -43,6 +43,11 @@ export const sync = {
     title_other: 'Couldn’t back up {{count, number}} items',
     message: 'Saved only on this phone: {{names}}. Edit and save to try again.',
   },
+  accountFull: {
+    title: 'Your cloud copy is full',
+    message:
+      'It holds up to 200,000 items. Those keep syncing, but new ones are saved only on this phone: {{names}}.',
+  },
   unavailable: {
     title: 'Sync is unavailable',
     message:

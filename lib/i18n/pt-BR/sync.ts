@@ -45,6 +45,11 @@ export const sync: typeof en.sync = {
     title_other: '{{count, number}} itens ficaram sem backup',
     message: 'Só neste celular: {{names}}. Edite e salve para tentar de novo.',
   },
+  accountFull: {
+    title: 'Sua cópia na nuvem está cheia',
+    message:
+      'Cabem até 200.000 itens. Eles continuam sincronizando, mas os novos ficam só neste celular: {{names}}.',
+  },
   unavailable: {
     title: 'Sincronização indisponível',
     message:

@@ -22,7 +22,9 @@ type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, Services>;
 export function registerSyncListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appStarted,
-    effect: (_, { dispatch, extra }) => {
+    effect: (_, { dispatch, extra, unsubscribe }) => {
+      // Android can re-create the activity over a live store, which starts the app again.
+      unsubscribe();
       extra.sync?.network.addListener((isOnline) => dispatch(networkChanged(isOnline)));
     },
   });
@@ -88,7 +90,8 @@ async function runSyncLoop(listenerApi: ListenerApi): Promise<void> {
       const shouldRetry = failure !== null && !isSubscriptionFailure(failure);
       failureCount = shouldRetry ? failureCount + 1 : 0;
       const timeoutMs = shouldRetry ? getRetryDelayMs(failureCount) : undefined;
-      if (!getState().sync.isRequested) await condition((_, state) => state.sync.isRequested, timeoutMs);
+      if (!getState().sync.isRequested)
+        await condition((_, state) => state.sync.isRequested, timeoutMs);
     }
   } finally {
     socket.disconnect();

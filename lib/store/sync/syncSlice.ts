@@ -1,9 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isSubscriptionFailure, type SyncFailure } from '@/lib/sync/errors';
 import type { Session } from '@/lib/sync/session';
 
-import { appResumed } from '../lifecycleSlice';
+import { appResumed, appStarted } from '../lifecycleSlice';
 import { allDataDeleted } from '../privacy/actions';
 import { recordsChanged } from '../records/recordsSlice';
 
@@ -14,6 +14,7 @@ interface SyncSummary {
   lastSyncAt: number | null;
   pendingCount: number;
   rejectedNames: string[];
+  isAccountFull: boolean;
 }
 
 export interface SyncSliceState extends SyncSummary {
@@ -33,6 +34,7 @@ const initialState: SyncSliceState = {
   lastSyncAt: null,
   pendingCount: 0,
   rejectedNames: [],
+  isAccountFull: false,
   session: null,
   isOnline: true,
   isRequested: false,
@@ -90,13 +92,13 @@ const syncSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(appResumed, (state) => {
-        state.isRequested = true;
-      })
       .addCase(recordsChanged, (state) => {
         if (!isSubscriptionFailure(state.failure)) state.isRequested = true;
       })
-      .addCase(allDataDeleted, ({ isOnline }) => ({ ...initialState, isOnline })),
+      .addCase(allDataDeleted, ({ isOnline }) => ({ ...initialState, isOnline }))
+      .addMatcher(isAnyOf(appStarted, appResumed), (state) => {
+        state.isRequested = true;
+      }),
 });
 
 export const {

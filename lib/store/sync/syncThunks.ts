@@ -2,7 +2,11 @@ import { addListener } from '@reduxjs/toolkit';
 
 import { readLiveRecords } from '@/lib/database/recordRepository';
 import { purgeExpiredTombstones } from '@/lib/database/syncPurgeRepository';
-import { countDirtyRecords, listRejectedNames } from '@/lib/database/syncQueueRepository';
+import {
+  countDirtyRecords,
+  hasRecordsWithStatus,
+  listRejectedNames,
+} from '@/lib/database/syncQueueRepository';
 import { readSyncState } from '@/lib/database/syncStateRepository';
 import { logFailure } from '@/lib/logging';
 import { syncRecords } from '@/lib/sync/engine';
@@ -34,6 +38,7 @@ export function refreshSyncSummary(): AppThunk {
         lastSyncAt: state?.lastSyncAt ?? null,
         pendingCount: countDirtyRecords(database),
         rejectedNames: listRejectedNames(database),
+        isAccountFull: hasRecordsWithStatus(database, 'overLimit'),
       }),
     );
   };

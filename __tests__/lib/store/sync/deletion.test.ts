@@ -1,8 +1,11 @@
 import { buildCommitment, buildOccurrence, buildProfile } from '@/dev/fixtures/builders';
 import { DAY_MS } from '@/lib/planning/date';
+import { resumeApp } from '@/lib/store/lifecycleThunks';
 import { deleteAllData } from '@/lib/store/privacy/privacyThunks';
 import { deleteCommitment } from '@/lib/store/records/commitmentThunks';
+import { createProfile } from '@/lib/store/records/profileThunks';
 import { signOut } from '@/lib/store/sync/accountThunks';
+import { signIn } from '@/lib/store/sync/sessionThunks';
 
 import {
   countRows,
@@ -16,6 +19,8 @@ import {
   runThunk,
   waitForRequests,
 } from '../../../support/syncDevice';
+
+const NEW_PROFILE = { name: 'New', monthlyIncomeCents: null, currency: 'BRL' };
 
 describe('deleting all data', () => {
   it.each(['/sync/pull', '/sync/push'])('writes nothing from a %s in flight', async (path) => {
@@ -49,6 +54,29 @@ describe('deleting all data', () => {
     await runThunk(device, deleteAllData());
 
     expect(findServerCommitment(device, 'Rent')?.deletedAt).toBeNull();
+  });
+
+  it('sends no request for the next person who uses the phone', async () => {
+    const [first, second] = await launchTwoDevices();
+    await runThunk(first, deleteAllData());
+    first.network.requestedPaths.length = 0;
+
+    await runThunk(first, createProfile(NEW_PROFILE));
+    editCommitment(second, 'Rent', { note: 'remote' });
+    await runThunk(first, resumeApp());
+
+    expect(first.network.requestedPaths).toEqual([]);
+  });
+
+  it('lets the next sign-in bring the cloud copy back', async () => {
+    const device = await launchSignedInDevice();
+    const expectedRecords = device.store.getState().records;
+    await runThunk(device, deleteAllData());
+    await runThunk(device, createProfile(NEW_PROFILE));
+
+    await runThunk(device, signIn());
+
+    expect(device.store.getState().records).toEqual(expectedRecords);
   });
 });
 

@@ -1,5 +1,6 @@
+import { waitForever } from '@/dev/scenario';
 import { createAppStore } from '@/lib/store';
-import { loadStoredState, resumeApp } from '@/lib/store/lifecycleThunks';
+import { loadStoredState, resumeApp, startApp } from '@/lib/store/lifecycleThunks';
 import { refreshEntitlement } from '@/lib/store/premium/entitlementThunks';
 import { deleteCommitment } from '@/lib/store/records/commitmentThunks';
 import { signIn } from '@/lib/store/sync/sessionThunks';
@@ -87,6 +88,44 @@ describe('when a sync runs', () => {
   });
 });
 
+describe('a second start on one store, as when Android re-creates the activity', () => {
+  it('opens no second socket', async () => {
+    const device = await launchSignedInDevice();
+
+    await runThunk(device, startApp());
+
+    expect(countRequests(device, '/sync/events')).toBe(1);
+  });
+
+  it('starts no second loop', async () => {
+    const device = await launchSignedInDevice();
+    await runThunk(device, startApp());
+    device.network.requestedPaths.length = 0;
+
+    await runThunk(device, resumeApp());
+
+    expect(device.network.requestedPaths).toEqual(['/sync/pull']);
+  });
+
+  it('adds no second network listener', async () => {
+    const device = await launchSignedInDevice();
+    const addListener = jest.spyOn(device.network, 'addListener');
+
+    await runThunk(device, startApp());
+
+    expect(addListener).not.toHaveBeenCalled();
+  });
+
+  it('pulls as any launch does', async () => {
+    const device = await launchSignedInDevice();
+    device.network.requestedPaths.length = 0;
+
+    await runThunk(device, startApp());
+
+    expect(device.network.requestedPaths).toEqual(['/sync/pull']);
+  });
+});
+
 describe('a pulled change', () => {
   it('re-plans reminders', async () => {
     const [first, second] = await launchTwoDevices();
@@ -129,6 +168,18 @@ describe('failures', () => {
   it('times a request out after 30 s', async () => {
     const device = await launchSignedInDevice();
     device.network.latencyMs = HOUR_MS;
+
+    device.store.dispatch(resumeApp());
+    await jest.advanceTimersByTimeAsync(31_000);
+
+    expect(device.store.getState().sync.failure).toBe('unreachable');
+  });
+
+  it('times out a response whose body ignores the abort signal', async () => {
+    const device = await launchSignedInDevice();
+    const response = new Response('{');
+    jest.spyOn(response, 'text').mockImplementation(waitForever);
+    jest.spyOn(device.network, 'sendRequest').mockResolvedValueOnce(response);
 
     device.store.dispatch(resumeApp());
     await jest.advanceTimersByTimeAsync(31_000);
