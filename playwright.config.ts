@@ -38,7 +38,17 @@ export default defineConfig({
         process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
     },
   },
-  projects: [{ name: 'e2e', testMatch: '*.spec.ts' }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks',
+      testMatch: '*.benchmark.ts',
+      timeout: 1_800_000,
+      use: { actionTimeout: 120_000 },
+    },
+    ...screenshotProjects,
+  ],
   webServer: [
     {
       command: `npm run build:preview && serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
