@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openPaywall } from '@/components/premium/premiumNavigation';
+import { useOpenPremiumScreen } from '@/components/premium/premiumNavigation';
 import { useServices } from '@/components/shell/AppProviders';
 import { ListRow } from '@/components/ui/ListRow';
 import { tones } from '@/constants/colors';
 import { useAppSelector } from '@/lib/store/hooks';
-import { selectIsPremium } from '@/lib/store/selectors';
 import { selectHasRejections, selectSyncPhase } from '@/lib/store/sync/syncSelectors';
 
 import { useLastSyncText, usePhaseText } from './syncText';
@@ -15,7 +14,7 @@ import { useLastSyncText, usePhaseText } from './syncText';
 export function SyncRow(): ReactElement {
   const { t } = useTranslation();
   const isAvailable = useServices().sync !== null;
-  const isPremium = useAppSelector(selectIsPremium);
+  const openSignIn = useOpenPremiumScreen('sync');
   const phase = useAppSelector(selectSyncPhase);
   const hasRejections = useAppSelector(selectHasRejections);
   const phaseText = usePhaseText();
@@ -24,8 +23,7 @@ export function SyncRow(): ReactElement {
 
   function openSync(): void {
     if (phase !== 'off' || !isAvailable) router.navigate('/sync');
-    else if (isPremium) router.navigate('/sign-in');
-    else openPaywall('sync', '/sign-in');
+    else openSignIn();
   }
 
   if (isInterrupted || (phase === 'synced' && hasRejections)) {
