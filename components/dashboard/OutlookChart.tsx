@@ -12,11 +12,13 @@ import { fonts, textVariants } from '@/constants/typography';
 import { capitalizeText } from '@/lib/i18n/dateFormatter';
 import { formatPercent } from '@/lib/i18n/formatter';
 import type { MonthSummary } from '@/lib/planning/monthSummary';
-import { useFormatter } from '@/lib/store/hooks';
+import { useAppSelector, useFormatter } from '@/lib/store/hooks';
 
 const CHART_HEIGHT = 104;
 const BAR_WIDTH_RATIO = 0.74;
 const MIN_BAR_HEIGHT = 4;
+/** A larger total is wider than its bar. */
+const MAX_LABELLED_CENTS = 9_999_900;
 const THEME = { background: 'transparent', plotBackground: 'transparent' };
 
 /** Bars show the percent of income, or the totals when a month has no income. */
@@ -28,7 +30,8 @@ export function OutlookChart({
   width: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatMonth, formatShortMonthName } = useFormatter();
+  const { language, formatMoney, formatMonth, formatShortMonthName } = useFormatter();
+  const areAmountsHidden = useAppSelector((state) => state.settings.areAmountsHidden);
   const hasPercents = summaries.every(({ percent }) => percent !== null);
   const data = summaries.map(({ month, percent, committedCents }) => ({
     month,
@@ -36,13 +39,19 @@ export function OutlookChart({
   }));
   const columnWidth = width / summaries.length;
 
+  function formatBarLabel({ percent, committedCents }: MonthSummary): string {
+    if (percent !== null) return formatPercent(percent);
+    if (areAmountsHidden || committedCents > MAX_LABELLED_CENTS) return '';
+    return Math.round(committedCents / 100).toLocaleString(language);
+  }
+
   function renderBar({
     bar,
   }: {
     bar: { dataIndex: number; y: number; height: number };
   }): ReactElement {
-    const { percent, band } = summaries[bar.dataIndex];
-    const tone = getBandTone(band);
+    const summary = summaries[bar.dataIndex];
+    const tone = getBandTone(summary.band);
     // Centred on its button, which the chart's own uneven margins would miss.
     const centerX = (bar.dataIndex + 0.5) * columnWidth;
     const barWidth = columnWidth * BAR_WIDTH_RATIO;
@@ -58,18 +67,16 @@ export function OutlookChart({
           rx={Math.min(9, height / 2)}
           fill={tone.fill}
         />
-        {percent !== null && (
-          <SvgText
-            x={centerX}
-            y={top - 4}
-            textAnchor="middle"
-            fontFamily={fonts.bold}
-            fontSize={textVariants.caption.fontSize}
-            fill={tone.text}
-          >
-            {formatPercent(percent)}
-          </SvgText>
-        )}
+        <SvgText
+          x={centerX}
+          y={top - 4}
+          textAnchor="middle"
+          fontFamily={fonts.bold}
+          fontSize={textVariants.caption.fontSize}
+          fill={tone.text}
+        >
+          {formatBarLabel(summary)}
+        </SvgText>
       </G>
     );
   }
