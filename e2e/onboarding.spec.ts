@@ -1,5 +1,22 @@
+import type { Page } from '@playwright/test';
+
 import { completeOnboarding, showNextIntroCard } from './support/onboarding';
 import { expect, test } from './support/test';
+
+const SECOND_CARD_TITLE = 'Know what fits before you buy';
+
+/** Drags from x = 340. The clock is paused, so that `stepMs` alone sets the release velocity. */
+async function dragThroughPositions(page: Page, xPositions: number[], stepMs = 16) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await page.mouse.move(340, 300);
+  await page.mouse.down();
+  for (const x of xPositions) {
+    await page.clock.runFor(stepMs);
+    await page.mouse.move(x, 300);
+  }
+  await page.mouse.up();
+  await page.clock.resume();
+}
 
 // The carousel settles through its animation, which the other tests turn off.
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
@@ -14,21 +31,20 @@ test('the three cards lead to the income step', async ({ app }) => {
   await expect(app.getControl('heading', 'What’s your monthly income?')).toBeVisible();
 });
 
-test('a swipe shows the next card', async ({ app, page }) => {
+test('a short flick shows the next card', async ({ app, page }) => {
   await app.openApp();
-  // The carousel pages by release velocity, so the test sets the time between pointer moves.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
 
-  await page.mouse.move(340, 300);
-  await page.mouse.down();
-  for (const x of [300, 260, 220, 180, 140]) {
-    await page.clock.runFor(16);
-    await page.mouse.move(x, 300);
-  }
-  await page.mouse.up();
-  await page.clock.resume();
+  await dragThroughPositions(page, [310, 280, 250, 220]);
 
-  await expect(app.getControl('heading', 'Know what fits before you buy')).toBeInViewport();
+  await expect(app.getControl('heading', SECOND_CARD_TITLE)).toBeInViewport({ ratio: 1 });
+});
+
+test('a drag that comes to rest past half shows the next card', async ({ app, page }) => {
+  await app.openApp();
+
+  await dragThroughPositions(page, [300, 200, 100, 60, 61, 62], 200);
+
+  await expect(app.getControl('heading', SECOND_CARD_TITLE)).toBeInViewport({ ratio: 1 });
 });
 
 test('the income from first run survives a restart', async ({ app }) => {

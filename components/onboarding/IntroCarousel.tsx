@@ -17,6 +17,7 @@ export function IntroCarousel({ onFinish }: { onFinish: () => void }): ReactElem
   const { width } = useWindowDimensions();
   const carouselRef = useRef<CarouselRef>(null);
   const [cardIndex, setCardIndex] = useState(0);
+  const [dragStartIndex, setDragStartIndex] = useState(0);
 
   function showNextCard(): void {
     if (cardIndex === CARD_IDS.length - 1) onFinish();
@@ -31,7 +32,11 @@ export function IntroCarousel({ onFinish }: { onFinish: () => void }): ReactElem
         data={CARD_IDS}
         loop={false}
         itemSize={width}
-        onSnapToItem={setCardIndex}
+        onScrollStart={() => setDragStartIndex(cardIndex)}
+        onProgressChange={(progress) => setCardIndex(Math.round(progress))}
+        // `page` follows the release velocity, so it would undo a drag that rests past half.
+        snapMode={cardIndex === dragStartIndex ? 'page' : 'nearest'}
+        snapMomentum={0}
         renderItem={({ item }) => <IntroCard id={item} />}
         style={styles.carousel}
       />
