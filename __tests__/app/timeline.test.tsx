@@ -126,6 +126,27 @@ describe('Timeline overdue card', () => {
     expect(screen.getByRole('button', { name: /6 overdue/ })).toBeOnTheScreen();
   });
 
+  it('ignores a double tap that lands on the next row', async () => {
+    await renderApp('/timeline', { fixture: 'overdue' });
+    await pressControl('button', /7 overdue/);
+
+    await pressControl('checkbox', 'Streaming, Dec 8: paid');
+    await pressControl('checkbox', 'Health plan, Dec 10: paid');
+
+    expect(screen.getByRole('button', { name: /6 overdue/ })).toBeOnTheScreen();
+  });
+
+  it('pays the next row after the double-tap timeout', async () => {
+    await renderApp('/timeline', { fixture: 'overdue' });
+    await pressControl('button', /7 overdue/);
+
+    await pressControl('checkbox', 'Streaming, Dec 8: paid');
+    await advanceTime(300);
+    await pressControl('checkbox', 'Health plan, Dec 10: paid');
+
+    expect(screen.getByRole('button', { name: /5 overdue/ })).toBeOnTheScreen();
+  });
+
   it('adds nothing to the total of the current month', async () => {
     await renderApp('/timeline', { fixture: 'overdue' });
 

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountSheet } from '@/components/ui/AmountSheet';
@@ -7,6 +7,8 @@ import { capitalizeText } from '@/lib/i18n/dateFormatter';
 import type { ProjectedOccurrence } from '@/lib/planning/projection';
 import { useAppDispatch, useFormatter } from '@/lib/store/hooks';
 import { markPaid, markUnpaid } from '@/lib/store/records/occurrenceThunks';
+
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 interface PaidToggle {
   togglePaid: (occurrence: ProjectedOccurrence) => void;
@@ -24,14 +26,19 @@ export function usePaidToggle(onPaid?: () => void): PaidToggle {
     isOpen: boolean;
     isPaid: boolean;
   }>();
+  const lastPaidAtRef = useRef(0);
 
   const togglePaid = useCallback(
     (occurrence: ProjectedOccurrence) => {
+      // A paid row can leave its list, so the second tap of a double tap would pay the next row.
+      if (Math.abs(Date.now() - lastPaidAtRef.current) < DOUBLE_TAP_TIMEOUT_MS) return;
+
       if (occurrence.status === 'paid') {
         if (dispatch(markUnpaid(occurrence))) playHaptic('light');
       } else if (occurrence.commitment.type === 'variable') {
         setPrompt({ occurrence, isOpen: true, isPaid: false });
       } else if (dispatch(markPaid(occurrence))) {
+        lastPaidAtRef.current = Date.now();
         playHaptic('success');
         onPaid?.();
       }
