@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IncomeByMonth } from '@/components/income/IncomeByMonth';
 import { RegularIncomeCard } from '@/components/income/RegularIncomeCard';
 import { useIncomeField } from '@/components/income/useIncomeField';
+import { MessageScreen } from '@/components/shell/MessageScreen';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { playHaptic } from '@/components/ui/haptics';
@@ -14,6 +15,23 @@ import { useAppDispatch, usePlan } from '@/lib/store/hooks';
 import { saveProfile } from '@/lib/store/records/profileThunks';
 
 export default function IncomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const profileId = usePlan().profile.id;
+  const [initialProfileId] = useState(profileId);
+
+  // A sync or a reminder can change the active profile, which must not receive the typed income.
+  if (profileId === initialProfileId) return <IncomeForm />;
+  return (
+    <MessageScreen
+      title={t('income.profileChangedTitle')}
+      message={t('income.profileChangedMessage')}
+      actionLabel={t('common.back')}
+      onAction={closeScreen}
+    />
+  );
+}
+
+function IncomeForm(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { profile, currentMonth } = usePlan();

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildProfile } from '@/dev/fixtures/builders';
 import type { Profile } from '@/lib/planning/records';
+import { saveProfile } from '@/lib/store/records/profileThunks';
 import { selectActiveProfile } from '@/lib/store/selectors';
 
 import { pressControl, renderApp } from '../support/renderApp';
@@ -40,6 +41,16 @@ describe('the monthly income', () => {
     await pressControl('button', 'Save');
 
     expect(screen).toHavePathname('/');
+  });
+
+  it('cannot be saved to the profile that replaces a deleted one', async () => {
+    const { store } = await renderApp('/income', { fixture: 'twoProfiles' });
+    typeIncome('7000');
+
+    const deletedProfile = { ...selectActiveProfile(store.getState()), deletedAt: Date.now() };
+    act(() => void store.dispatch(saveProfile(deletedProfile)));
+
+    expect(await screen.findByText('You’re in another profile now')).toBeOnTheScreen();
   });
 
   it('can be cleared', async () => {

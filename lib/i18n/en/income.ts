@@ -4,6 +4,9 @@ export const income = {
   none: 'No income',
   optional: 'Optional. You can add it later.',
   clear: 'Clear',
+  profileChangedTitle: 'You’re in another profile now',
+  profileChangedMessage:
+    'The one you were editing is no longer active, or was deleted on another device.',
   period: {
     always: 'Applies to every month, past ones too.',
     from: 'Applies from {{firstMonth}} on.',

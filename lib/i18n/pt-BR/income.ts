@@ -6,8 +6,11 @@ export const income: typeof en.income = {
   none: 'Sem renda',
   optional: 'Opcional. Dá para informar depois.',
   clear: 'Limpar',
+  profileChangedTitle: 'Agora você está em outro perfil',
+  profileChangedMessage:
+    'O perfil que você editava não está mais ativo ou foi excluído em outro aparelho.',
   period: {
-    always: 'Vale para todos os meses, até os passados.',
+    always: 'Vale para todos os meses, inclusive os passados.',
     from: 'Vale a partir de {{firstMonth}}.',
     until: 'Vale até {{lastMonth}}.',
     between: 'Vale de {{firstMonth}} a {{lastMonth}}.',
@@ -31,7 +34,7 @@ export const income: typeof en.income = {
     override: 'Renda do mês',
   },
   lockedAmount: 'Veja com o Premium',
-  addTitle: 'Quando ela muda',
+  addTitle: 'Quando a renda muda',
   add: {
     override: {
       label: 'Um mês diferente',
