@@ -53,6 +53,12 @@ describe('Commitments list', () => {
     expect(screen.getByRole('heading', { name: 'Finished' })).toBeOnTheScreen();
   });
 
+  it('marks a finished commitment that is still overdue', async () => {
+    await renderApp('/commitments', { fixture: 'overdue' });
+
+    expect(screen.getByRole('button', { name: /School supplies/ })).toHaveTextContent(/1 overdue/);
+  });
+
   it('opens the editor from a card', async () => {
     await renderApp('/commitments', { fixture: 'household' });
 

@@ -14,6 +14,7 @@ import { typeIcons } from '@/constants/icons';
 import { LIST_PADDING, spacing } from '@/constants/layout';
 import { formatOccurrenceAmount } from '@/lib/i18n/formatter';
 import { getCurrentPriceCents } from '@/lib/planning/commitmentPrice';
+import { listOverdueOccurrences } from '@/lib/planning/dueLists';
 import { getInstallmentProgress } from '@/lib/planning/installments';
 import type { Plan } from '@/lib/planning/plan';
 import type { Commitment } from '@/lib/planning/records';
@@ -57,6 +58,7 @@ export const CommitmentCard = memo(function CommitmentCard({
         <AppText variant="secondary" color={colors.textTertiary}>
           {`${t(`category.${category}`)} · ${describeSchedule(commitment, plan, formatter, t)}`}
         </AppText>
+        {isFinished && <OverdueBadge plan={plan} commitment={commitment} />}
         {plan.readOnlyCommitmentIds.has(id) && (
           <Badge
             label={t('occurrence.readOnly')}
@@ -74,6 +76,24 @@ export const CommitmentCard = memo(function CommitmentCard({
     </AppPressable>
   );
 });
+
+/** A finished commitment is dimmed, so it would otherwise look settled. */
+function OverdueBadge({ plan, commitment }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const overdueCount = listOverdueOccurrences(plan).filter(
+    (occurrence) => occurrence.commitment.id === commitment.id,
+  ).length;
+  if (overdueCount === 0) return null;
+
+  return (
+    <Badge
+      label={t('timeline.overdue', { count: overdueCount })}
+      icon="alert-circle"
+      tone={tones.red}
+      style={styles.badge}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm, paddingHorizontal: LIST_PADDING, paddingVertical: 2 },
