@@ -42,6 +42,20 @@ describe('Occurrence detail', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  it('includes the remainder in the amount that installment 1 goes back to', async () => {
+    const purchase = buildCommitment({
+      type: 'installment',
+      amountCents: 3_333,
+      remainderCents: 1,
+    });
+    const override = buildOccurrence(purchase, '2027-01', { overrideAmountCents: 5_000 });
+    await renderApp(`/occurrence/${purchase.id}/2027-01`, {
+      fixture: { commitments: [purchase], occurrences: [override] },
+    });
+
+    expect(screen.getByText('Go back to R$33.34')).toBeOnTheScreen();
+  });
+
   it('prefills the estimate when a reminder marks a variable occurrence paid', async () => {
     await renderOccurrence('Electricity', '2027-01?action=pay');
 

@@ -13,9 +13,10 @@ import { closeScreen } from '@/components/ui/navigation';
 import { SheetScreen } from '@/components/ui/SheetScreen';
 import { tones } from '@/constants/colors';
 import { typeIcons } from '@/constants/icons';
+import { getScheduledAmountCents } from '@/lib/planning/commitmentPrice';
 import { getPayoffMonth } from '@/lib/planning/ending';
 import type { ProjectedOccurrence } from '@/lib/planning/projection';
-import { getRegularAmountCents, isRepeating } from '@/lib/planning/schedule';
+import { isRepeating } from '@/lib/planning/schedule';
 import { useAppDispatch, useFormatter } from '@/lib/store/hooks';
 import {
   overrideAmount,
@@ -111,7 +112,7 @@ export function OccurrenceDetail({ occurrence, asksForPaidAmount }: Props): Reac
           {status === 'pending' && occurrence.isOverridden && !isPayoff && (
             <ListRow
               label={t('occurrence.detail.resetAmount', {
-                amount: formatMoney(getRegularAmountCents(commitment, month)),
+                amount: formatMoney(getScheduledAmountCents(occurrence)),
               })}
               tile={{ icon: 'arrow-undo', tone: tones.cyan }}
               onPress={() => dispatch(overrideAmount(occurrence, null))}

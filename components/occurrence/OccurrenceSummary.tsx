@@ -11,6 +11,7 @@ import { colors, tones } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { capitalizeText } from '@/lib/i18n/dateFormatter';
 import { formatOccurrenceAmount, type Formatter } from '@/lib/i18n/formatter';
+import { getScheduledAmountCents } from '@/lib/planning/commitmentPrice';
 import { countDaysBetween, getLocalDate } from '@/lib/planning/date';
 import { findShift } from '@/lib/planning/dueDate';
 import { getPayoffMonth } from '@/lib/planning/ending';
@@ -18,7 +19,6 @@ import { getInstallmentProgress } from '@/lib/planning/installments';
 import { getYear } from '@/lib/planning/month';
 import type { Plan } from '@/lib/planning/plan';
 import type { ProjectedOccurrence } from '@/lib/planning/projection';
-import { getRegularAmountCents } from '@/lib/planning/schedule';
 import { useFormatter, usePlan } from '@/lib/store/hooks';
 
 import { InstallmentProgressBar } from './InstallmentProgressBar';
@@ -116,7 +116,7 @@ function listExplanations(
   if (month === getPayoffMonth(commitment)) {
     explanations.push(t('occurrence.detail.payoff'));
   } else if (occurrence.isOverridden) {
-    const amount = formatter.formatMoney(getRegularAmountCents(commitment, month));
+    const amount = formatter.formatMoney(getScheduledAmountCents(occurrence));
     explanations.push(t('occurrence.detail.overridden', { amount }));
   }
   if (commitment.isAutoPay && status === 'pending' && occurrence.dueDate >= plan.today) {

@@ -1,4 +1,5 @@
 import type { Month } from './month';
+import type { ProjectedOccurrence } from './projection';
 import type { Commitment } from './records';
 import { findNextScheduledMonth, getLastMonth, getRegularAmountCents } from './schedule';
 
@@ -13,4 +14,14 @@ export function getCurrentPriceMonth(commitment: Commitment, currentMonth: Month
 export function getCurrentPriceCents(commitment: Commitment, currentMonth: Month): number {
   if (commitment.amountChanges.length === 0) return commitment.amountCents;
   return getRegularAmountCents(commitment, getCurrentPriceMonth(commitment, currentMonth));
+}
+
+/** Returns the amount that an occurrence has without an override or a payment. */
+export function getScheduledAmountCents({
+  commitment,
+  month,
+  installmentNo,
+}: ProjectedOccurrence): number {
+  const remainderCents = installmentNo === 1 ? commitment.remainderCents : 0;
+  return getRegularAmountCents(commitment, month) + remainderCents;
 }
