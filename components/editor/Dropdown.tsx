@@ -48,7 +48,7 @@ export function Dropdown<Value extends string>({
   const dropdownRef = useRef<SelectDropdown>(null);
   const { isSuspended } = use(ModalContext);
   const { height: windowHeight } = useWindowDimensions();
-  const menuHeight = Math.min(options.length * optionHeight, windowHeight * MAX_MENU_HEIGHT_RATIO);
+  const menuHeight = getMenuHeight(options.length, optionHeight, windowHeight);
 
   // The menu is a native modal, which would be drawn over the lock screen.
   useEffect(() => {
@@ -100,6 +100,13 @@ export function Dropdown<Value extends string>({
       )}
     />
   );
+}
+
+/** A menu that has to scroll ends halfway through an option, which shows that more follow. */
+function getMenuHeight(optionCount: number, optionHeight: number, windowHeight: number): number {
+  const maxVisibleCount = (windowHeight * MAX_MENU_HEIGHT_RATIO) / optionHeight;
+  if (optionCount <= maxVisibleCount) return optionCount * optionHeight;
+  return (Math.round(maxVisibleCount) - 0.5) * optionHeight;
 }
 
 const styles = StyleSheet.create({

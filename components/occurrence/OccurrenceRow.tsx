@@ -60,6 +60,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({
       </AmountRow>
       {isReadOnly || status === 'skipped' ? (
         <View
+          accessible
           role="img"
           aria-label={t(isReadOnly ? 'occurrence.readOnly' : 'occurrence.skipped')}
           style={styles.stateIcon}

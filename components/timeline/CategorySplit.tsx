@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import { colors, getBandTone } from '@/constants/colors';
 import { categoryIcons } from '@/constants/icons';
 import { LIST_PADDING, radius, spacing } from '@/constants/layout';
@@ -56,6 +57,7 @@ function CategoryRow({
 }: CategoryTotal & { committedCents: number }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const isCompact = useIsCompact();
   const name = t(`category.${category}`);
   const amount = formatMoney(amountCents);
   const sharePercent = (amountCents * 100) / committedCents;
@@ -63,7 +65,7 @@ function CategoryRow({
   return (
     <View accessible role="group" aria-label={`${name}: ${amount}, ${share}`} style={styles.row}>
       <IconTile {...categoryIcons[category]} size={32} />
-      <View style={[styles.line, styles.rowTexts]}>
+      <View style={[!isCompact && styles.line, styles.rowTexts]}>
         <AppText>{name}</AppText>
         <AppText isBold>{amount}</AppText>
       </View>

@@ -5,6 +5,7 @@ import { captureScreen } from '../support/captureScreen';
 import {
   fillCommitment,
   openPicker,
+  payOffCommitment,
   waitUntilEditorClosed,
   type CommitmentInput,
 } from '../support/editor';
@@ -93,9 +94,7 @@ captureScreen('editor-payoff', getEditOptions('Car financing'), (app) =>
 );
 
 captureScreen('editor-paid-off', getEditOptions('Car financing'), async (app) => {
-  await app.getText(app.t('editor.ending.action')).click();
-  await app.pressButton(app.t('editor.ending.payOff'));
-  await waitUntilEditorClosed(app);
+  await payOffCommitment(app);
   await app.restartApp(getEditOptions('Car financing').path);
 });
 

@@ -1,6 +1,7 @@
 import { getSampleId } from '@/dev/fixtures/builders';
 
 import { captureScreen } from '../support/captureScreen';
+import { payOffCommitment } from '../support/editor';
 
 function getPath(name: string, month = '2027-01') {
   return `/occurrence/${getSampleId(name)}/${month}`;
@@ -16,6 +17,15 @@ captureScreen('occurrence-locked-month', {
   path: getPath('Rent', '2027-06'),
 });
 captureScreen('occurrence-read-only', { fixture: 'overFreeLimit', path: getPath('Gym 17') });
+
+captureScreen(
+  'occurrence-payoff',
+  { fixture: 'household', path: `/commitment/${getSampleId('Car financing')}` },
+  async (app) => {
+    await payOffCommitment(app);
+    await app.restartApp(getPath('Car financing'));
+  },
+);
 
 captureScreen('occurrence-extreme', { fixture: 'extreme' }, (app) =>
   app

@@ -55,6 +55,13 @@ export async function deleteCommitment(app: AppDriver, name: string) {
   await waitUntilEditorClosed(app);
 }
 
+/** From the editor of an installment: pays off what remains, without a discount. */
+export async function payOffCommitment(app: AppDriver) {
+  await app.getText(app.t('editor.ending.action')).click();
+  await app.pressButton(app.t('editor.ending.payOff'));
+  await waitUntilEditorClosed(app);
+}
+
 export async function saveCommitment(app: AppDriver) {
   await app.pressButton(app.t('editor.save'));
   await waitUntilEditorClosed(app);

@@ -28,6 +28,6 @@ export const timeline: typeof en.timeline = {
     emptyTitle: 'Mês livre',
     income: 'Renda de {{month}}',
     installmentDebt: 'Parcelas a pagar',
-    installmentDebtHint: 'Tudo o que falta quitar hoje',
+    installmentDebtHint: 'Soma de todas as que faltam',
   },
 };
