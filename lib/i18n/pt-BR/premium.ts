@@ -28,7 +28,7 @@ export const premium: typeof en.premium = {
     monthly: 'Mensal',
     monthlyEquivalent: '{{price}} por mês',
     everyMonth: 'todo mês',
-    saving: 'Economize {{percent}}%',
+    saving: '{{percent}}% OFF',
     unavailableTitle: 'A loja está indisponível',
     unavailableMessage: 'Não deu para carregar os planos. O plano grátis continua funcionando.',
   },
@@ -37,7 +37,7 @@ export const premium: typeof en.premium = {
     monthly: 'Assinar por {{price}}/mês',
     waiting: 'Aguardando a loja…',
   },
-  renewal: 'Renova automaticamente. Cancele quando quiser na loja de apps.',
+  renewal: 'Renovação automática. Cancele quando quiser.',
   terms: 'Termos',
   privacy: 'Privacidade',
   purchase: {
