@@ -6,6 +6,7 @@ import { RequirePremium } from '@/components/premium/RequirePremium';
 import { ProfileList } from '@/components/profiles/ProfileList';
 import { ProfileSheet } from '@/components/profiles/ProfileSheet';
 import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
 import { FieldMessage } from '@/components/ui/Field';
 import { MascotMessage } from '@/components/ui/MascotMessage';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -18,6 +19,7 @@ export default function ProfilesScreen(): ReactElement {
   const [isCreating, setIsCreating] = useState(false);
   const [editedProfileId, setEditedProfileId] = useState<string | null>(null);
   const editedProfile = profiles.find(({ id }) => id === editedProfileId);
+  const isDeletedBySync = editedProfileId !== null && !editedProfile;
 
   return (
     <RequirePremium reason="profiles">
@@ -42,6 +44,14 @@ export default function ProfilesScreen(): ReactElement {
       {editedProfile && (
         <ProfileSheet profile={editedProfile} onClosed={() => setEditedProfileId(null)} />
       )}
+      <Dialog
+        isVisible={isDeletedBySync}
+        onClose={() => setEditedProfileId(null)}
+        title={t('profiles.deletedElsewhere.title')}
+        message={t('profiles.deletedElsewhere.message')}
+        actions={[]}
+        cancelLabel={t('common.close')}
+      />
     </RequirePremium>
   );
 }

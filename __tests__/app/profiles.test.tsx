@@ -1,5 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { deleteProfile } from '@/lib/store/records/profileThunks';
 import { selectProfiles } from '@/lib/store/selectors';
 
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
@@ -90,6 +91,16 @@ describe('Profiles', () => {
     await pressControl('button', 'Delete profile');
 
     expect(await screen.findByText(/^Removes its income and its 9 commitments/)).toBeOnTheScreen();
+  });
+
+  it('says when the edited profile is deleted from outside its sheet', async () => {
+    const { store } = await renderApp('/profiles', PREMIUM);
+    const [, family] = selectProfiles(store.getState());
+    await pressControl('button', 'Edit Family');
+
+    await act(async () => store.dispatch(deleteProfile(family)));
+
+    expect(await screen.findByText(/^It was deleted on another device/)).toBeOnTheScreen();
   });
 
   it('says why the only profile cannot be deleted', async () => {

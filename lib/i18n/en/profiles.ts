@@ -24,6 +24,10 @@ export const profiles = {
     taken: 'You already have a profile with this name.',
   },
   onlyProfile: 'This is your only profile, so it can’t be deleted.',
+  deletedElsewhere: {
+    title: 'This profile is gone',
+    message: 'It was deleted on another device, so it can’t be edited.',
+  },
   delete: {
     action: 'Delete profile',
     title: 'Delete “{{name}}”?',

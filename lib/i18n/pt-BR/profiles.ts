@@ -26,6 +26,10 @@ export const profiles: typeof en.profiles = {
     taken: 'Você já tem um perfil com esse nome.',
   },
   onlyProfile: 'Este é o seu único perfil, então não dá para excluir.',
+  deletedElsewhere: {
+    title: 'Perfil excluído',
+    message: 'Ele foi excluído em outro aparelho, então não dá mais para editar.',
+  },
   delete: {
     action: 'Excluir perfil',
     title: 'Excluir “{{name}}”?',
