@@ -31,15 +31,19 @@ export function AmountInput({
   ...inputProps
 }: Props): ReactElement {
   const formatter = useFormatter();
+  const symbol = currencySymbol ?? formatter.currencySymbol;
   const placeholder = formatter.formatAmountInput(0);
   const variant = value.length > LONG_TEXT_LENGTH ? 'screenTitle' : 'amount';
 
   return (
     <View>
       <View style={styles.row}>
-        <AppText variant="title" color={colors.textTertiary} aria-hidden>
-          {currencySymbol ?? formatter.currencySymbol}
-        </AppText>
+        {/* Pasted text can bring its own symbol. */}
+        {!value.includes(symbol) && (
+          <AppText variant="title" color={colors.textTertiary} aria-hidden>
+            {symbol}
+          </AppText>
+        )}
         <View style={styles.inputFrame}>
           {/* An invisible copy of the text sizes the input, which keeps it beside the symbol. */}
           <AppText variant={variant} numberOfLines={1} aria-hidden style={styles.sizer}>
