@@ -1,7 +1,8 @@
 import type { Services } from '@/lib/services';
 import { Asset } from 'expo-asset';
 import { get, set } from 'idb-keyval';
-import initSqlJs from 'sql.js';
+// A phone's development bundle includes this file too, and cannot resolve the default build's `node:fs`.
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 
 import type { Scenario } from './scenario';
 import { createDatabaseGetter } from './sqlJsDatabase';

@@ -110,7 +110,7 @@ export const noCommitments = {
   templatesTitle: 'Or start from one of these',
   dashboard: {
     title: 'Nothing planned yet',
-    message: 'Start with a bill you pay every month. It stays on this phone.',
+    message: 'Start with a bill you pay every month.',
   },
   timeline: {
     title: 'Your months are clear',

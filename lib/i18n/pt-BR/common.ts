@@ -120,7 +120,7 @@ export const noCommitments: typeof en.noCommitments = {
   templatesTitle: 'Ou comece por um destes',
   dashboard: {
     title: 'Nada planejado ainda',
-    message: 'Comece por uma conta que você paga todo mês. Ela fica só neste celular.',
+    message: 'Comece por uma conta que você paga todo mês.',
   },
   timeline: {
     title: 'Seus meses estão livres',
