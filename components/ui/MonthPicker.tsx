@@ -8,6 +8,8 @@ import {
   createMonth,
   getYear,
   listMonths,
+  MAX_MONTH,
+  MIN_MONTH,
   MONTHS_PER_YEAR,
   type Month,
 } from '@/lib/planning/month';
@@ -36,8 +38,8 @@ export function MonthPicker({
   label,
   value,
   onChange,
-  firstMonth = '1990-01',
-  lastMonth = '2199-12',
+  firstMonth = MIN_MONTH,
+  lastMonth = MAX_MONTH,
 }: MonthPickerProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();

@@ -112,11 +112,6 @@ export function sortByDueDate(occurrences: readonly ProjectedOccurrence[]): Proj
   return sorted;
 }
 
-export function compareByDueDate(first: ProjectedOccurrence, second: ProjectedOccurrence): number {
-  if (first.dueDate === second.dueDate) return 0;
-  return first.dueDate < second.dueDate ? -1 : 1;
-}
-
 /** Returns a key that is unique across months and stable across edits. */
 export function getOccurrenceKey({
   commitment,
