@@ -16,3 +16,5 @@ export const MIN_TOUCH_SIZE = 44;
 export const LIST_PADDING = 14;
 export const HEADER_HEIGHT = 64;
 export const TAB_BAR_HEIGHT = 66;
+/** How far beyond the screen a list renders rows. */
+export const LIST_DRAW_DISTANCE = 200;

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { FlashListCell } from '@/components/ui/FlashListCell';
 import { MascotMessage } from '@/components/ui/MascotMessage';
 import { useTabBarInset } from '@/components/ui/useTabBarInset';
 import { colors, tones } from '@/constants/colors';
-import { GUTTER, spacing } from '@/constants/layout';
+import { GUTTER, LIST_DRAW_DISTANCE, spacing } from '@/constants/layout';
 import { FREE_COMMITMENT_LIMIT } from '@/lib/planning/freeTier';
 import type { Plan } from '@/lib/planning/plan';
 import type { CommitmentType } from '@/lib/planning/records';
@@ -22,7 +22,7 @@ import { listCommitmentItems, sortByPrice, type CommitmentItem } from './commitm
 import { SearchField } from './SearchField';
 import { TypeFilter } from './TypeFilter';
 
-export function CommitmentList({ plan }: { plan: Plan }): ReactElement {
+export const CommitmentList = memo(function CommitmentList({ plan }: { plan: Plan }): ReactElement {
   const paddingBottom = useTabBarInset();
   const listRef = useRef<FlashListRef<CommitmentItem>>(null);
   const [query, setQuery] = useState('');
@@ -57,6 +57,7 @@ export function CommitmentList({ plan }: { plan: Plan }): ReactElement {
         ref={listRef}
         data={items}
         CellRendererComponent={FlashListCell}
+        drawDistance={LIST_DRAW_DISTANCE}
         keyExtractor={(item) => (item === 'finishedHeader' ? item : item.id)}
         getItemType={(item) => (item === 'finishedHeader' ? item : 'card')}
         renderItem={({ item }) =>
@@ -76,7 +77,7 @@ export function CommitmentList({ plan }: { plan: Plan }): ReactElement {
       />
     </>
   );
-}
+});
 
 function ReadOnlyNotice({ count }: { count: number }): ReactElement | null {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,11 @@ import type { MonthProjection } from '@/lib/planning/monthSummary';
 import { Gauge } from './Gauge';
 import { HeroMetrics } from './HeroMetrics';
 
-export function HeroCard({ projection }: { projection: MonthProjection }): ReactElement {
+export const HeroCard = memo(function HeroCard({
+  projection,
+}: {
+  projection: MonthProjection;
+}): ReactElement {
   const isCompact = useIsCompact();
   const { percent, band, isFullyPaid } = projection;
   return (
@@ -41,7 +45,7 @@ export function HeroCard({ projection }: { projection: MonthProjection }): React
       <HeroMetrics projection={projection} />
     </GradientCard>
   );
-}
+});
 
 function GaugeReading({
   percent,

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +21,7 @@ import { useFormatter } from '@/lib/store/hooks';
 
 const MAX_OVERDUE_ROW_COUNT = 2;
 
-export function NextDueSection({ plan }: { plan: Plan }): ReactElement {
+export const NextDueSection = memo(function NextDueSection({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatShortDate } = useFormatter();
   const { togglePaid, paidAmountSheet } = usePaidToggle();
@@ -74,7 +74,7 @@ export function NextDueSection({ plan }: { plan: Plan }): ReactElement {
       {paidAmountSheet}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +16,7 @@ import { useFormatter } from '@/lib/store/hooks';
 
 import { OutlookChart } from './OutlookChart';
 
-export function OutlookCard({ plan }: { plan: Plan }): ReactElement {
+export const OutlookCard = memo(function OutlookCard({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const summaries = [0, 1, 2].map((offset) =>
@@ -35,7 +35,7 @@ export function OutlookCard({ plan }: { plan: Plan }): ReactElement {
       <OutlookChart summaries={summaries} width={isCompact ? 220 : 138} />
     </Card>
   );
-}
+});
 
 /** Warns of the next month over income, or else says when the load eases. */
 function OutlookSentence({ plan }: { plan: Plan }): ReactElement {

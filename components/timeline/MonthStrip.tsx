@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -34,7 +34,12 @@ interface Props {
 }
 
 /** A scrolling row of month bars that keeps `value` in view. Only the rendered bars are computed. */
-export function MonthStrip({ plan, firstMonth, value, onChange }: Props): ReactElement {
+export const MonthStrip = memo(function MonthStrip({
+  plan,
+  firstMonth,
+  value,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<Month>>(null);
   const isMotionReduced = useReducedMotion();
@@ -93,7 +98,7 @@ export function MonthStrip({ plan, firstMonth, value, onChange }: Props): ReactE
       />
     </Card>
   );
-}
+});
 
 function getLastStripMonth(plan: Plan, selectedMonth: Month): Month {
   const lookaheadMonths = plan.isPremium ? MAX_INSTALLMENT_COUNT : MONTHS_PER_YEAR;

@@ -8,7 +8,7 @@ import { usePaidToggle } from '@/components/occurrence/usePaidToggle';
 import { Button } from '@/components/ui/Button';
 import { FlashListCell } from '@/components/ui/FlashListCell';
 import { useTabBarInset } from '@/components/ui/useTabBarInset';
-import { spacing } from '@/constants/layout';
+import { LIST_DRAW_DISTANCE, spacing } from '@/constants/layout';
 import type { Month } from '@/lib/planning/month';
 import type { Plan } from '@/lib/planning/plan';
 import { useFormatter } from '@/lib/store/hooks';
@@ -94,6 +94,7 @@ export const TimelineList = memo(function TimelineList({
         testID="timeline-list"
         data={items}
         CellRendererComponent={FlashListCell}
+        drawDistance={LIST_DRAW_DISTANCE}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={({ type }) => type}
