@@ -16,6 +16,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// react-native-modal triggers this deprecation notice in every test file that opens a sheet.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    printWarning(message, ...details);
+  }
+};
+
 configureGlobal({ seed: 20270109 });
 
 beforeEach(() => {
