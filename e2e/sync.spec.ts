@@ -58,7 +58,7 @@ const test = base.extend<SyncFixtures>({
 
 test.slow();
 
-test('an offline edit on device A shows on device B after resume', async ({
+test('acceptance 10: an offline edit on device A shows on device B after resume', async ({
   phoneA,
   newPhone: phoneB,
   account,
