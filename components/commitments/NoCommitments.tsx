@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { GradientCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { MascotMessage } from '@/components/ui/MascotMessage';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import { gradients } from '@/constants/colors';
 import { typeIcons, type IconName } from '@/constants/icons';
 import { spacing } from '@/constants/layout';
@@ -28,6 +29,7 @@ export function NoCommitments({
   tab: 'dashboard' | 'timeline' | 'commitments';
 }): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const addCommitment = useAddCommitment();
   return (
     <View style={styles.container}>
@@ -38,7 +40,11 @@ export function NoCommitments({
           title={t(`noCommitments.${tab}.title`)}
           message={t(`noCommitments.${tab}.message`)}
         >
-          <Button label={t('noCommitments.addFirst')} icon="add" onPress={() => addCommitment()} />
+          <Button
+            label={t('noCommitments.addFirst')}
+            icon={isCompact ? undefined : 'add'}
+            onPress={() => addCommitment()}
+          />
         </MascotMessage>
       </GradientCard>
       <AppText role="heading" variant="heading">

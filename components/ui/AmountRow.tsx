@@ -64,6 +64,6 @@ export function AmountRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
-  texts: { flex: 1, marginLeft: spacing.md, marginRight: spacing.xs },
+  texts: { flex: 1, marginLeft: spacing.md, marginRight: spacing.sm },
   struckThrough: { textDecorationLine: 'line-through' },
 });

@@ -116,7 +116,7 @@ export const errors: typeof en.errors = {
 };
 
 export const noCommitments: typeof en.noCommitments = {
-  addFirst: 'Adicionar o primeiro compromisso',
+  addFirst: 'Adicionar o 1º compromisso',
   templatesTitle: 'Ou comece por um destes',
   dashboard: {
     title: 'Nada planejado ainda',
