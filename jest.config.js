@@ -22,5 +22,7 @@ function createProject(platform, testDirectory) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Replaces a worker that has grown, and keeps tests in workers even on a two-core machine.
+  workerIdleMemoryLimit: '2GB',
   projects: [createProject('android', '__tests__'), createProject('ios', '__tests__/app')],
 };
